@@ -1,0 +1,29 @@
+// Zero-width spaces, direction marks and soft hyphens arrive with pasted text. U+200D stays: it joins emoji.
+const INVISIBLE_CHARACTERS =
+  /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
+
+/** Normalises single-line input: composed characters, single spaces, no invisible characters. */
+export function normalizeLine(text: string): string {
+  return text
+    .normalize('NFC')
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+/** Converts to lower case and removes diacritics, for comparison. */
+export function foldText(text: string): string {
+  return (
+    text
+      .toLowerCase()
+      .normalize('NFKD')
+      .replace(/[\u0300-\u036f]/g, '')
+      // `ł` has no Unicode decomposition.
+      .replace(/ł/g, 'l')
+  );
+}
+
+/** Counts code points, as zod and the Firestore rules do. */
+export function countCharacters(text: string): number {
+  return Array.from(text).length;
+}
