@@ -72,3 +72,35 @@ export interface ReviewDocument extends Omit<
   createdAt: Timestamp;
   updatedAt: Timestamp;
 }
+
+/** `reviewKeys/{hash of referral number and facilityId}`; server-only. */
+export interface ReviewKeyDocument {
+  userId: string;
+  /** Null after a hidden review was deleted: the next review with this key starts hidden. */
+  reviewId: string | null;
+  stayStart: CalendarDate | null;
+}
+
+/** `reports/{hash of reporterId and targetPath}`; server-only. */
+export interface ReportDocument {
+  targetType: 'message' | 'review';
+  targetId: string;
+  targetPath: string;
+  targetAuthorId: string;
+  targetBody: string;
+  reporterId: string;
+  reason: string;
+  createdAt: Timestamp;
+}
+
+/** `hiddenMessageBodies/{roomId}_{messageId}`; server-only. */
+export interface HiddenMessageBodyDocument {
+  userId: string;
+  body: string;
+}
+
+/** `maintenance/retention`; server-only. */
+export interface RetentionCursorDocument {
+  /** Accounts with an earlier `lastSeenAt` have had their referrals deleted. */
+  minLastSeenAt: Timestamp;
+}
