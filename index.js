@@ -1,9 +1,4 @@
-/**
- * @format
- */
+import { createProductionServices } from './src/services/productionServices';
+import { startPhoneApp } from './src/startPhoneApp';
 
-import { AppRegistry } from 'react-native';
-import App from './App';
-import { name as appName } from './app.json';
-
-AppRegistry.registerComponent(appName, () => App);
+startPhoneApp(createProductionServices());
