@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">Turnus</string>
+    <string name="app_name" translatable="false">Turnus</string>
 </resources>
