@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { addDays, type CalendarDate } from './calendarDate';
 import type { Referral } from './referral';
 import { hasStay } from './stay';
+import { hasVisibleCharacter } from './text';
 
 // firestore.rules enforces these three limits.
 export const MAX_MESSAGE_LENGTH = 1000;
@@ -14,7 +15,7 @@ const FALLBACK_STAY_DAYS = 28;
 export const messageBodySchema = z
   .string('messageRequired')
   .trim()
-  .min(1, 'messageRequired')
+  .refine(hasVisibleCharacter, 'messageRequired')
   .max(MAX_MESSAGE_LENGTH, 'messageTooLong');
 
 /** Returns the id of the room that `referral` gives access to, or null when there is none. */

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import type { CalendarDate } from './calendarDate';
 import { getReferralNumberKey, referralNumberSchema } from './referralNumber';
-import { normalizeLine } from './text';
+import { hasVisibleCharacter, normalizeLine } from './text';
 
 export const MAX_REFERRAL_COUNT = 10;
 export const MAX_LABEL_LENGTH = 30;
@@ -16,7 +16,7 @@ export interface ReferralInput {
 export const labelSchema = z
   .string('labelRequired')
   .overwrite(normalizeLine)
-  .min(1, 'labelRequired')
+  .refine(hasVisibleCharacter, 'labelRequired')
   .max(MAX_LABEL_LENGTH, 'labelTooLong');
 
 export function createReferralInputSchema(

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import type { Referral } from './referral';
 import { hasStay } from './stay';
+import { hasVisibleCharacter } from './text';
 
 export const MAX_RATING = 5;
 export const MIN_REVIEW_LENGTH = 20;
@@ -14,6 +15,7 @@ export const reviewContentSchema = z.object({
   body: z
     .string('reviewTooShort')
     .trim()
+    .refine(hasVisibleCharacter, 'reviewTooShort')
     .min(MIN_REVIEW_LENGTH, 'reviewTooShort')
     .max(MAX_REVIEW_LENGTH, 'reviewTooLong'),
 });

@@ -15,12 +15,17 @@ export function normalizeLine(text: string): string {
 export function foldText(text: string): string {
   return (
     text
-      .toLowerCase()
       .normalize('NFKD')
+      .toLowerCase()
       .replace(/[\u0300-\u036f]/g, '')
       // `ł` has no Unicode decomposition.
       .replace(/ł/g, 'l')
   );
+}
+
+/** False for the text that firestore.rules treats as blank: only separators, control and format characters. */
+export function hasVisibleCharacter(text: string): boolean {
+  return /[^\p{Z}\p{Cc}\p{Cf}]/u.test(text);
 }
 
 /** Counts code points, as zod and the Firestore rules do. */
