@@ -1,0 +1,82 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useOverlay } from '../../contexts/OverlayContext';
+import { colors } from '../../styles/colors';
+import { radius, spacing } from '../../styles/spacing';
+import { AppText } from './AppText';
+import { Backdrop } from './Backdrop';
+import { Button } from './Button';
+import { ErrorNotice } from './ErrorNotice';
+
+interface ConfirmDialogProps {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  /** Replaces `confirmLabel` while `onConfirm` runs. */
+  progressLabel?: string;
+  cancelLabel?: string;
+  /** The dialog closes when this resolves, and shows the error when it rejects. */
+  onConfirm(): unknown;
+}
+
+/** Asks before a destructive action. Shown with `openOverlay`. */
+export function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  progressLabel = confirmLabel,
+  cancelLabel,
+  onConfirm,
+}: ConfirmDialogProps): ReactNode {
+  const { t } = useTranslation();
+  const { closeOverlay } = useOverlay();
+  const insets = useSafeAreaInsets();
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: async () => onConfirm(),
+  });
+
+  return (
+    <Backdrop justifyContent="center">
+      <View
+        style={[styles.dialog, { marginBottom: insets.bottom + spacing.xl }]}
+      >
+        <ScrollView
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.content}
+        >
+          <AppText role="heading" variant="heading">
+            {title}
+          </AppText>
+          <AppText color="textSecondary">{message}</AppText>
+          <ErrorNotice error={error} />
+          <Button
+            variant="danger"
+            label={isPending ? progressLabel : confirmLabel}
+            isBusy={isPending}
+            onPress={() => mutate(undefined, { onSuccess: closeOverlay })}
+          />
+          {!isPending && (
+            <Button
+              variant="secondary"
+              label={cancelLabel ?? t('common.cancel')}
+              onPress={closeOverlay}
+            />
+          )}
+        </ScrollView>
+      </View>
+    </Backdrop>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: {
+    flexShrink: 1,
+    marginHorizontal: spacing.lg,
+    borderRadius: radius.dialog,
+    backgroundColor: colors.surface,
+  },
+  content: { gap: spacing.md, padding: spacing.xl },
+});

@@ -1,0 +1,56 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { useCheckTime } from '../../hooks/useCheckTime';
+import { colors } from '../../styles/colors';
+import { layout } from '../../styles/layout';
+import { iconSize, spacing } from '../../styles/spacing';
+import { MAX_LARGE_FONT_SCALE } from '../../styles/typography';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+interface OfflineBannerProps {
+  lastCheckedAt: string | null;
+}
+
+/** Marks cached data while the device has no network or the server is out of reach. */
+export function OfflineBanner({
+  lastCheckedAt,
+}: OfflineBannerProps): ReactNode {
+  const { t } = useTranslation();
+  const isOffline = useAppSelector(
+    ({ session }) => !session.isOnline || session.hasSyncFailed,
+  );
+  const time = useCheckTime(lastCheckedAt);
+  return (
+    isOffline && (
+      <View aria-live="polite" style={styles.banner}>
+        <Icon icon={WifiOff} color="textOnDark" size={iconSize.small} />
+        <AppText
+          variant="secondaryStrong"
+          color="textOnDark"
+          maxFontSizeMultiplier={MAX_LARGE_FONT_SCALE}
+          style={layout.shrink}
+        >
+          {time === null
+            ? t('offline.banner')
+            : t('offline.bannerWithTime', { time })}
+        </AppText>
+      </View>
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    backgroundColor: colors.offlineBanner,
+  },
+});

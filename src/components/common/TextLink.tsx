@@ -1,0 +1,33 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { layout } from '../../styles/layout';
+import { iconSize, spacing } from '../../styles/spacing';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+interface TextLinkProps {
+  label: string;
+  onPress(): void;
+  icon?: LucideIcon;
+}
+
+export function TextLink({ label, onPress, icon }: TextLinkProps): ReactNode {
+  return (
+    <Touchable onPress={() => onPress()} style={styles.link}>
+      {icon && <Icon icon={icon} size={iconSize.small} />}
+      <AppText
+        variant="secondaryStrong"
+        color="primaryDark"
+        style={layout.shrink}
+      >
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+});

@@ -1,0 +1,13 @@
+import { createContext, useContext } from 'react';
+
+export const UserIdContext = createContext<string | null>(null);
+
+export function useUserId(): string {
+  const userId = useContext(UserIdContext);
+  if (userId === null) {
+    throw new Error(
+      'useUserId must be called in a screen that requires an account',
+    );
+  }
+  return userId;
+}

@@ -1,0 +1,7 @@
+import type { TFunction } from 'i18next';
+import { getFailureReason } from '../services/api/failureReason';
+
+/** Explains a failed request in the user's words. */
+export function getErrorMessage(error: unknown, t: TFunction): string {
+  return t(`errors.${getFailureReason(error)}`);
+}
