@@ -1,0 +1,18 @@
+/* eslint-env jest, node */
+import { cleanup, configure } from '@testing-library/react-native';
+import { setLogLevel } from 'firebase/firestore';
+import { closeFirebaseClients } from './firebaseClients';
+
+configure({ asyncUtilTimeout: 20000 });
+// The SDK logs each refused write and lost connection, which the tests provoke.
+setLogLevel('silent');
+
+beforeEach(() => {
+  // The emulators respond at any time, so their state updates cannot be wrapped in act().
+  global.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+afterEach(async () => {
+  cleanup();
+  await closeFirebaseClients();
+});

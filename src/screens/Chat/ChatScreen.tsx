@@ -1,0 +1,1 @@
+export function ChatScreen(): null { return null; }

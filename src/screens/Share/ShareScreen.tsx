@@ -1,0 +1,1 @@
+export function ShareScreen(): null { return null; }
