@@ -1,16 +1,12 @@
-import moment from 'moment';
-import {
-  addDays,
-  CALENDAR_DATE_FORMAT,
-  type CalendarDate,
-} from '../../domain/calendarDate';
+import { addDays, type CalendarDate } from '../../domain/calendarDate';
 import type { InsurerRecord } from '../../domain/referral';
+import { getWarsawDate } from '../../functions/src/warsawTime';
 import type { InsurerEntry } from './insurerEntry';
 
-export const SAMPLE_BIRTH_DATE: CalendarDate = '1954-03-14';
+const SAMPLE_BIRTH_DATE: CalendarDate = '1954-03-14';
 
 const STAY_DAY_COUNT = 21;
-const today = moment().format(CALENDAR_DATE_FORMAT);
+const today = getWarsawDate(new Date());
 
 const REGISTERED_RECORD: InsurerRecord = {
   status: 'registered',

@@ -4,6 +4,7 @@ import { adapter } from 'parse5-htmlparser2-tree-adapter';
 import { SourceChangedError } from './insurerErrors';
 
 const MAX_NESTING_DEPTH = 256;
+const MAX_MISPLACED_ELEMENT_COUNT = 1000;
 const IGNORED_TAGS =
   /^(head|script|style|template|noscript|iframe|svg|select|textarea|nav|aside|footer|del|s|sup)$/;
 const INLINE_TAGS =
@@ -24,9 +25,10 @@ export interface HtmlPage {
   content: ContentNode;
 }
 
-/** Limits depth during parsing: parse5's time is quadratic in it, and tree traversals are recursive. */
-function createDepthLimitedAdapter(): typeof adapter {
+/** Enforces the limits during parsing, because its time is quadratic in both quantities. */
+function createLimitedAdapter(): typeof adapter {
   let depth = 0;
+  let misplacedElementCount = 0;
   return {
     ...adapter,
     onItemPush: () => {
@@ -39,6 +41,16 @@ function createDepthLimitedAdapter(): typeof adapter {
     },
     onItemPop: () => {
       depth -= 1;
+    },
+    // parse5 calls this for an element that is inside a table but outside its cells.
+    insertBefore: (parent, node, reference) => {
+      misplacedElementCount += 1;
+      if (misplacedElementCount > MAX_MISPLACED_ELEMENT_COUNT) {
+        throw new SourceChangedError(
+          `HTML parsing: misplaced element count exceeds ${MAX_MISPLACED_ELEMENT_COUNT}`,
+        );
+      }
+      adapter.insertBefore(parent, node, reference);
     },
   };
 }
@@ -80,7 +92,7 @@ export function loadPage(body: Buffer, contentType = ''): HtmlPage {
       transportLayerEncodingLabel: /charset="?([\w-]+)/i.exec(contentType)?.[1],
       defaultEncoding: 'utf-8',
     },
-    treeAdapter: createDepthLimitedAdapter(),
+    treeAdapter: createLimitedAdapter(),
   });
   return { $, content: createElementNode('', $.root().children().toArray()) };
 }

@@ -1,6 +1,6 @@
 import type { ContentNode } from './htmlPage';
-import { RESULT_LABELS, type ResultField } from './insurerSite';
-import { normalizeWords } from './phrases';
+import { FORM_LABELS, RESULT_LABELS, type ResultField } from './insurerSite';
+import { containsPhrase, normalizeWords } from './phrases';
 
 const MAX_LABEL_LENGTH = 120;
 const MAX_VALUE_LENGTH = 1000;
@@ -56,6 +56,14 @@ function readColumns(table: ContentNode): LabelledValue[] | null {
   }
   // Several rows are a legend or a history, and none of them is known to be the current one.
   if (otherRows.length > 0 || cells?.length !== headers.length) {
+    return [];
+  }
+  // A status column with no other referral data belongs to a legend.
+  const knownHeaders = headers.filter(
+    ({ text }) =>
+      isLabel(text) || containsPhrase(text, FORM_LABELS.referralNumber),
+  );
+  if (knownHeaders.length < 2) {
     return [];
   }
   return headers.map((header, index) => ({
@@ -146,8 +154,10 @@ export function extractLabelledValues(content: ContentNode): LabelledValue[] {
   const pairs: LabelledValue[] = [];
   for (const line of collectElementPairs(content, pairs).split('\n')) {
     const [label = '', ...valueParts] = line.split(':');
-    if (valueParts.length > 0 && isLabel(label)) {
-      pairs.push({ label, value: valueParts.join(':') });
+    const value = valueParts.join(':').trim();
+    // A label alone on its line does not prove an empty value: the value may be on another line.
+    if (value !== '' && isLabel(label)) {
+      pairs.push({ label, value });
     }
   }
   return pairs.map(({ label, value }) => ({

@@ -128,7 +128,7 @@ function getRequiredFields(
   // An outpatient agrees the dates with the facility.
   return record.referralType === 'outpatient' || hasLabel(pairs, 'stayRange')
     ? ['facilityName']
-    : ['facilityName', 'stayStart', 'stayEnd'];
+    : ['facilityName', 'stayStart'];
 }
 
 function countNotFoundStatements({ content }: HtmlPage): number {

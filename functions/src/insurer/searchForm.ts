@@ -1,20 +1,23 @@
 import type { CheerioAPI } from 'cheerio';
-import { isTag, type AnyNode, type Element } from 'domhandler';
+import type { Element } from 'domhandler';
 import moment from 'moment';
 import {
   CALENDAR_DATE_FORMAT,
   type CalendarDate,
 } from '../../../domain/calendarDate';
 import type { HtmlPage } from './htmlPage';
+import { getInputLabels } from './inputLabels';
 import { SourceChangedError } from './insurerErrors';
 import type { PageRequest } from './insurerSession';
 import { BIRTH_DATE_FORMAT, FORM_LABELS } from './insurerSite';
 import { containsPhrase } from './phrases';
-import { CAPTCHA_SELECTOR, createUnreadablePageError } from './unreadablePage';
+import {
+  createUnreadablePageError,
+  findCaptchaElements,
+} from './unreadablePage';
 
+const MAX_CONTROL_COUNT = 2000;
 const CONTROL_SELECTOR = 'input, select, textarea, button';
-const TEXT_INPUT_SELECTOR =
-  'input:enabled:is(:not([type]), [type=text], [type=search], [type=tel], [type=date])';
 const SUBMIT_SELECTOR = ':enabled:is([type=submit], button:not([type]))';
 const DATE_PLACEHOLDER = /DD[-./]MM[-./]YYYY|YYYY[-./]MM[-./]DD/;
 
@@ -34,6 +37,12 @@ interface SearchForm extends Form {
 }
 
 function listForms($: CheerioAPI): Form[] {
+  // cheerio serialises a select element in time quadratic in its option count.
+  if ($(`option, ${CONTROL_SELECTOR}`).length > MAX_CONTROL_COUNT) {
+    throw new SourceChangedError(
+      `search form: control and option count exceeds ${MAX_CONTROL_COUNT}`,
+    );
+  }
   const forms: Form[] = [];
   for (const element of $<Element, string>(`form, ${CONTROL_SELECTOR}`)) {
     const form = forms.at(-1);
@@ -48,57 +57,6 @@ function listForms($: CheerioAPI): Form[] {
     }
   }
   return forms;
-}
-
-/** Returns the nearest text before `input`, such as the previous table cell, unless another input is nearer. */
-function getPrecedingText($: CheerioAPI, input: Element): string {
-  for (let node: AnyNode | null = input; node; node = node.parent) {
-    if (isTag(node) && node.name === 'form') {
-      break;
-    }
-    for (let sibling = node.prev; sibling; sibling = sibling.prev) {
-      const selection = $(sibling);
-      if (
-        selection.is(TEXT_INPUT_SELECTOR) ||
-        selection.find(TEXT_INPUT_SELECTOR).length > 0
-      ) {
-        return '';
-      }
-      if (/\p{L}/u.test(selection.text())) {
-        return selection.text();
-      }
-    }
-  }
-  return '';
-}
-
-/** Maps each named text input to the text that labels it. */
-function getInputLabels($: CheerioAPI): Map<Element, string> {
-  const labelsByInputId = new Map(
-    $('label[for]')
-      .toArray()
-      .map(label => [label.attribs.for, label]),
-  );
-  const elementsById = new Map(
-    $('[id]')
-      .toArray()
-      .map(element => [element.attribs.id, element]),
-  );
-  const inputs = $<Element, string>(`${TEXT_INPUT_SELECTOR}[name]`).toArray();
-  return new Map(
-    inputs.map(input => {
-      const { attribs } = input;
-      const labelIds = attribs['aria-labelledby']?.split(' ') ?? [];
-      const explicitLabel = [
-        ...labelIds.map(id => $(elementsById.get(id)).text()),
-        attribs['aria-label'],
-        $(labelsByInputId.get(attribs.id)).text(),
-        $(input).closest('label').text(),
-      ].join(' ');
-      const label = explicitLabel.trim() || getPrecedingText($, input);
-      return [input, [label, attribs.placeholder, attribs.title].join(' ')];
-    }),
-  );
 }
 
 function findSearchForm(
@@ -181,7 +139,9 @@ export function createSearchRequest(
   const { $ } = page;
   const labels = getInputLabels($);
   const form = findSearchForm(page, labels);
-  if ($(form.element).find(CAPTCHA_SELECTOR).length > 0) {
+  if (
+    findCaptchaElements(page).some(element => $.contains(form.element, element))
+  ) {
     throw new SourceChangedError('search form: requires a CAPTCHA');
   }
 
