@@ -1,4 +1,8 @@
-import type { TextStyle } from 'react-native';
+interface FontStyle {
+  fontFamily: string;
+  fontSize: number;
+  lineHeight: number;
+}
 
 export const fontFamilies = {
   regular: 'Cairo-Regular',
@@ -9,7 +13,7 @@ export const fontFamilies = {
 // Cairo has a deep descent: a tighter line clips the accents of Ś and Ż on a phone.
 const LINE_HEIGHT_RATIO = 1.5;
 
-function createTextStyle(fontFamily: string, fontSize: number): TextStyle {
+function createTextStyle(fontFamily: string, fontSize: number): FontStyle {
   return {
     fontFamily,
     fontSize,
