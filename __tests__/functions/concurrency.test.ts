@@ -35,6 +35,9 @@ import { countOutcomes, expectRefusal } from './support/refusals';
 
 setUpBackend();
 
+// The emulator resolves each lock conflict by a timeout, so 20 contending transactions are slow.
+jest.setTimeout(3 * MINUTE_MS);
+
 describe('concurrent requests', () => {
   it('store one referral for 20 adds of one number', async () => {
     const userId = await createUser();
@@ -100,6 +103,26 @@ describe('concurrent requests', () => {
     expect(await readCollection(`chatRooms/${ROOM_ID}/members`)).toHaveLength(
       1,
     );
+  });
+
+  it('end the membership when both of its referrals are deleted', async () => {
+    const first = await addReferral(ASSIGNED_RECORD);
+    const second = await addReferral(ASSIGNED_RECORD, first.ownerId);
+    await joinRoom(first);
+
+    await Promise.all([deleteReferral(first), deleteReferral(second)]);
+
+    expect(await readCollection(`chatRooms/${ROOM_ID}/members`)).toEqual([]);
+    expect(await readCollection('users')).toMatchObject([{ facilityIds: [] }]);
+  });
+
+  it('leave no membership when a referral is deleted while it joins', async () => {
+    const referral = await addReferral(ASSIGNED_RECORD);
+
+    await Promise.allSettled([joinRoom(referral), deleteReferral(referral)]);
+
+    expect(await readCollection('referrals')).toEqual([]);
+    expect(await readCollection(`chatRooms/${ROOM_ID}/members`)).toEqual([]);
   });
 
   it('store one of two reviews of one referral', async () => {

@@ -3,6 +3,7 @@ import { joinRoomRequestSchema } from '../../../domain/callableApi';
 import { getRoomId } from '../../../domain/chat';
 import { normalizeNickname } from '../../../domain/nickname';
 import { assertNotBanned } from '../account/activeUser';
+import { touchUser } from '../account/userLock';
 import { getCollection, getRoomCollection } from '../collections';
 import type { Dependencies } from '../dependencies';
 import { getWritableUntil, readOtherReferrals } from '../referrals/access';
@@ -59,6 +60,7 @@ export async function joinRoom(
       throw new RefusalError('duplicateNickname');
     }
 
+    touchUser(firestore, transaction, userId, now);
     transaction.set(getCollection(firestore, 'chatRooms').doc(roomId), {
       facilityId,
       stayStart,

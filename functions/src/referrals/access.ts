@@ -5,6 +5,7 @@ import {
 } from 'firebase-admin/firestore';
 import { addDays } from '../../../domain/calendarDate';
 import { getLastWritableDate, getRoomId } from '../../../domain/chat';
+import { lockUserDocuments } from '../account/userLock';
 import { getCollection, queryAcrossRooms, queryByOwner } from '../collections';
 import type { ReferralDocument } from '../documents';
 import { getWarsawInstant } from '../warsawTime';
@@ -27,12 +28,13 @@ export async function readOtherReferrals(
   ownerId: string,
   referralRef: ReferralReference,
 ): Promise<ReferralDocument[]> {
-  const { docs } = await transaction.get(
+  const referrals = await lockUserDocuments(
+    transaction,
     queryByOwner(referralRef.firestore, 'referrals', ownerId),
   );
-  return docs
-    .filter(snapshot => snapshot.id !== referralRef.id)
-    .map(snapshot => snapshot.data());
+  return referrals
+    .filter(({ ref }) => ref.id !== referralRef.id)
+    .map(({ data }) => data);
 }
 
 /** Returns the latest posting deadline that `referrals` give in `roomId`, or null when none gives access. */
@@ -62,11 +64,12 @@ export async function updateAccess(
   userId: string,
   referrals: readonly ReferralDocument[],
 ): Promise<void> {
-  const memberships = await transaction.get(
+  const memberships = await lockUserDocuments(
+    transaction,
     queryAcrossRooms(firestore, 'members', userId),
   );
-  for (const membership of memberships.docs) {
-    const writableUntil = getWritableUntil(referrals, membership.data().roomId);
+  for (const membership of memberships) {
+    const writableUntil = getWritableUntil(referrals, membership.data.roomId);
     if (writableUntil === null) {
       transaction.delete(membership.ref);
     } else {

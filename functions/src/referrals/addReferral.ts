@@ -1,4 +1,4 @@
-import { Timestamp } from 'firebase-admin/firestore';
+import type { Firestore } from 'firebase-admin/firestore';
 import type { InsurerRecord, Referral } from '../../../domain/referral';
 import {
   createReferralInputSchema,
@@ -6,9 +6,9 @@ import {
   type ReferralInput,
 } from '../../../domain/referralInput';
 import { readActiveUser } from '../account/activeUser';
+import { touchUser } from '../account/userLock';
 import { getCollection, queryByOwner } from '../collections';
 import type { Dependencies } from '../dependencies';
-import type { ReferralDocument } from '../documents';
 import { parseRequest, RefusalError } from '../refusals';
 import { getWarsawDate } from '../warsawTime';
 import { readOtherReferrals } from './access';
@@ -17,15 +17,17 @@ import { createLookupRefusal, runLookup } from './lookup';
 import { serializeReferral } from './ownReferral';
 
 const MAX_DAILY_LOOKUP_COUNT = 50;
+// Concurrent adds by one user all write the user document, and can exhaust the default of 5 attempts.
+const TRANSACTION_OPTIONS = { maxAttempts: 10 };
 
-function assertCanAdd(
-  referrals: readonly ReferralDocument[],
+async function assertCanAdd(
+  firestore: Firestore,
+  userId: string,
   referralNumber: string,
-): void {
-  const reason = findAddRefusal(
-    referrals.map(referral => referral.referralNumber),
-    referralNumber,
-  );
+): Promise<void> {
+  const { docs } = await queryByOwner(firestore, 'referrals', userId).get();
+  const existingNumbers = docs.map(snapshot => snapshot.data().referralNumber);
+  const reason = findAddRefusal(existingNumbers, referralNumber);
   if (reason !== null) {
     throw new RefusalError(reason);
   }
@@ -38,28 +40,19 @@ function reserveLookup(
   referralNumber: string,
 ): Promise<void> {
   return firestore.runTransaction(async transaction => {
-    // storeReferral repeats this query under a lock. Outside the transaction it runs in parallel with the user read.
-    const [{ lookupQuota }, { docs }] = await Promise.all([
+    const [{ lookupQuota }] = await Promise.all([
       readActiveUser(firestore, transaction, userId),
-      queryByOwner(firestore, 'referrals', userId).get(),
+      assertCanAdd(firestore, userId, referralNumber),
     ]);
-    assertCanAdd(
-      docs.map(snapshot => snapshot.data()),
-      referralNumber,
-    );
-
-    const now = clock.getNow();
-    const today = getWarsawDate(now);
+    const today = getWarsawDate(clock.getNow());
     const lookupCount = lookupQuota?.date === today ? lookupQuota.count : 0;
     if (lookupCount >= MAX_DAILY_LOOKUP_COUNT) {
       throw new RefusalError('quotaExceeded');
     }
     transaction.update(getCollection(firestore, 'users').doc(userId), {
       lookupQuota: { date: today, count: lookupCount + 1 },
-      // Keeps every account that has a referral ahead of the retention cursor.
-      lastSeenAt: Timestamp.fromDate(now),
     });
-  });
+  }, TRANSACTION_OPTIONS);
 }
 
 function storeReferral(
@@ -71,14 +64,11 @@ function storeReferral(
   const referralRef = getCollection(firestore, 'referrals').doc();
   return firestore.runTransaction(async transaction => {
     await readActiveUser(firestore, transaction, userId);
-    const otherReferrals = await readOtherReferrals(
-      transaction,
-      userId,
-      referralRef,
-    );
-    assertCanAdd(otherReferrals, input.referralNumber);
+    // Runs after the user read: from then on, touchUser keeps a concurrent add from committing.
+    await assertCanAdd(firestore, userId, input.referralNumber);
 
-    const checkedFields = createCheckedFields(record, clock.getNow());
+    const now = clock.getNow();
+    const checkedFields = createCheckedFields(record, now);
     const referral = {
       ...input,
       ...checkedFields,
@@ -87,12 +77,18 @@ function storeReferral(
       lastAttemptAt: checkedFields.lastCheckedAt,
     };
     if (referral.facilityId !== null) {
+      const otherReferrals = await readOtherReferrals(
+        transaction,
+        userId,
+        referralRef,
+      );
       await storeStay(firestore, transaction, referral, otherReferrals);
     }
+    touchUser(firestore, transaction, userId, now);
     storeReading(transaction, referralRef, referral);
     transaction.create(referralRef, referral);
     return serializeReferral(referralRef.id, referral);
-  });
+  }, TRANSACTION_OPTIONS);
 }
 
 export async function addReferral(

@@ -21,6 +21,8 @@ export async function deleteReferralWithReadings(
   await deleteDocuments(readingsQuery);
 
   await firestore.runTransaction(async transaction => {
+    // Excludes a concurrent add or join; see lockUserDocuments.
+    await transaction.get(getCollection(firestore, 'users').doc(ownerId));
     const otherReferrals = await readOtherReferrals(
       transaction,
       ownerId,
