@@ -7,6 +7,10 @@ export async function pressButton(name, app = screen) {
   fireEvent.press(await app.findByRole('button', { name, disabled: false }));
 }
 
+export async function pressSwitch(name) {
+  fireEvent.press(await screen.findByRole('switch', { name }));
+}
+
 export async function typeText(label, text, app = screen) {
   fireEvent.changeText(await app.findByLabelText(label), text);
 }

@@ -9,7 +9,7 @@ import type { FormSubmission } from './useSchemaForm';
 export function useDiscardConfirmation({
   isDirty,
   isSubmitted,
-}: FormSubmission): void {
+}: Pick<FormSubmission, 'isDirty' | 'isSubmitted'>): void {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { openOverlay, closeOverlay } = useOverlay();

@@ -19,6 +19,7 @@ export interface FormSubmission {
   isDirty: boolean;
   isSubmitting: boolean;
   isSubmitted: boolean;
+  hasFieldErrors: boolean;
   submitError: Error | null;
   submitForm(): void;
 }
@@ -80,6 +81,7 @@ export function useSchemaForm<Values extends FormikValues, Result>({
     isDirty: formik.dirty,
     isSubmitting: mutation.isPending,
     isSubmitted: mutation.isSuccess,
+    hasFieldErrors: formik.submitCount > 0 && !formik.isValid,
     submitError: mutation.error,
     setValue(name, value) {
       if (mutation.isError) {

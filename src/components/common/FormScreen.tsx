@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import type { FormSubmission } from '../../hooks/useSchemaForm';
+import { AppText } from './AppText';
 import { Button } from './Button';
 import { ErrorNotice } from './ErrorNotice';
 import { Header } from './Header';
@@ -23,10 +25,17 @@ export function FormScreen({
   form,
   children,
 }: FormScreenProps): ReactNode {
+  const { t } = useTranslation();
   useDiscardConfirmation(form);
 
   const footer = (
     <>
+      {/* The invalid field itself may be scrolled out of view. */}
+      {form.hasFieldErrors && (
+        <AppText variant="secondaryStrong" color="danger" align="center">
+          {t('common.correctFields')}
+        </AppText>
+      )}
       <ErrorNotice error={form.submitError} />
       <Button
         label={submitLabel}

@@ -117,7 +117,7 @@ const styles = StyleSheet.create({
     rowGap: spacing.sm,
     marginHorizontal: -spacing.xs,
   },
-  step: { flexGrow: 1, gap: 2 },
+  step: { flexGrow: 1, minWidth: '22%', gap: 2 },
   track: { flexDirection: 'row', alignItems: 'center' },
   line: { flex: 1, height: 2, backgroundColor: colors.tintDark },
   reached: { backgroundColor: colors.primary },
@@ -132,5 +132,5 @@ const styles = StyleSheet.create({
   ring: { borderWidth: 2, borderColor: colors.tintDark },
   currentRing: { borderColor: colors.primary },
   dot: { width: spacing.md, height: spacing.md, borderRadius: radius.round },
-  label: { paddingHorizontal: spacing.xs },
+  label: { paddingHorizontal: 2 },
 });

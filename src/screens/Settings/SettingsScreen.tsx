@@ -107,5 +107,5 @@ export function SettingsScreen({
 }
 
 const styles = StyleSheet.create({
-  group: { gap: spacing.sm, paddingVertical: spacing.sm },
+  group: { paddingVertical: spacing.md },
 });

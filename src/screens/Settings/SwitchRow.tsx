@@ -1,8 +1,13 @@
+import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../components/common/Icon';
 import { IconRow, type IconRowProps } from '../../components/common/IconRow';
 import { Touchable } from '../../components/common/Touchable';
 import { colors } from '../../styles/colors';
+import { iconSize, radius } from '../../styles/spacing';
+
+const THUMB_SIZE = 26;
 
 interface SwitchRowProps extends Omit<IconRowProps, 'accessory'> {
   isOn: boolean;
@@ -10,7 +15,7 @@ interface SwitchRowProps extends Omit<IconRowProps, 'accessory'> {
   onChange(isOn: boolean): void;
 }
 
-/** The whole row is the press target, since the switch alone is under 48 dp. */
+/** The whole row is the switch, since the platform's own is under 48 dp. */
 export function SwitchRow({
   isOn,
   isBusy,
@@ -18,13 +23,10 @@ export function SwitchRow({
   ...rowProps
 }: SwitchRowProps): ReactNode {
   const indicator = (
-    <View aria-hidden style={styles.indicator}>
-      <Switch
-        value={isOn}
-        trackColor={{ true: colors.primary, false: colors.inputBorder }}
-        thumbColor={colors.surface}
-        ios_backgroundColor={colors.inputBorder}
-      />
+    <View style={[styles.track, isOn && styles.activeTrack]}>
+      <View style={styles.thumb}>
+        {isOn && <Icon icon={Check} size={iconSize.small} />}
+      </View>
     </View>
   );
   return (
@@ -41,5 +43,19 @@ export function SwitchRow({
 }
 
 const styles = StyleSheet.create({
-  indicator: { pointerEvents: 'none' },
+  track: {
+    width: THUMB_SIZE * 2,
+    padding: 3,
+    borderRadius: radius.round,
+    backgroundColor: colors.inputBorder,
+  },
+  activeTrack: { alignItems: 'flex-end', backgroundColor: colors.primary },
+  thumb: {
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    backgroundColor: colors.surface,
+  },
 });
