@@ -86,6 +86,11 @@ service cloud.firestore {
         return message.hidden == false || message.body == '';
       }
 
+      // The sender chooses the id, and `reportContent` accepts only ids of this form.
+      function hasReportableId() {
+        return messageId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,63}');
+      }
+
       function isValidMessage(message) {
         return message.keys().hasOnly(['roomId', 'userId', 'body', 'createdAt', 'hidden'])
           && message.roomId == roomId
@@ -107,6 +112,7 @@ service cloud.firestore {
       allow create: if canWriteAs(request.resource.data.userId)
         && getAccount().banned == false
         && request.time < get(getMemberPath(roomId)).data.writableUntil
+        && hasReportableId()
         && isValidMessage(request.resource.data)
         && isRecordedInRateLimit();
       allow delete: if canWriteAs(resource.data.userId)

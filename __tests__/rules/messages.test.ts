@@ -141,6 +141,12 @@ describe('reading messages', () => {
 });
 
 describe('sending a message', () => {
+  it('denies an id under which the message could not be reported', async () => {
+    const member = await seedMember();
+
+    await assertFails(sendMessage({ ...member, messageId: 'not reportable' }));
+  });
+
   it.each([
     ['one character', '?'],
     ['several lines', 'Dzień dobry!\n\nKto jedzie pociągiem?'],

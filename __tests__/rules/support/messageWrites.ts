@@ -1,5 +1,5 @@
+import { randomUUID } from 'node:crypto';
 import {
-  collection,
   doc,
   type DocumentData,
   runTransaction,
@@ -8,10 +8,19 @@ import {
 import type { Member } from './fixtures';
 import { getFirestoreForUser } from './rulesEnvironment';
 
+type Sender = Member & { messageId?: string };
+
 /** Returns the references and the data of a valid send. */
-export function createMessageWrites({ userId, roomId }: Member) {
+export function createMessageWrites({
+  userId,
+  roomId,
+  messageId = randomUUID(),
+}: Sender) {
   const firestore = getFirestoreForUser(userId);
-  const messageRef = doc(collection(firestore, `chatRooms/${roomId}/messages`));
+  const messageRef = doc(
+    firestore,
+    `chatRooms/${roomId}/messages/${messageId}`,
+  );
   return {
     firestore,
     messageRef,
@@ -31,12 +40,12 @@ export function createMessageWrites({ userId, roomId }: Member) {
 }
 
 export function sendMessage(
-  member: Member,
+  sender: Sender,
   messageOverrides: DocumentData = {},
   rateLimitOverrides: DocumentData = {},
 ) {
   const { firestore, messageRef, message, rateLimitRef, rateLimit } =
-    createMessageWrites(member);
+    createMessageWrites(sender);
   return runTransaction(
     firestore,
     async transaction => {
