@@ -22,8 +22,10 @@ async function startPreview(): Promise<void> {
   // Each login has its own storage, so that two tabs behave as two phones.
   const deviceName = loginName ?? 'default';
   const firebase = createEmulatorClients(browserLocalPersistence, deviceName);
-  if (loginName !== null) {
+  // Once per tab, so that a reload starts from the stored sign-in as a phone does.
+  if (loginName !== null && sessionStorage.getItem(loginName) === null) {
     await signInWithTestLogin(firebase.auth, loginName);
+    sessionStorage.setItem(loginName, 'signedIn');
   }
 
   registerApp({

@@ -21,7 +21,7 @@ export interface ScheduledRunOptions {
   timeBudgetMs: number;
 }
 
-const DEFAULT_OPTIONS: ScheduledRunOptions = {
+export const DEFAULT_RUN_OPTIONS: ScheduledRunOptions = {
   concurrency: 10,
   pageSize: 200,
   timeBudgetMs: 25 * 60 * 1000,
@@ -74,7 +74,7 @@ export async function checkDueReferrals(
 ): Promise<void> {
   const { firestore, clock, logger } = dependencies;
   const { concurrency, pageSize, timeBudgetMs } = {
-    ...DEFAULT_OPTIONS,
+    ...DEFAULT_RUN_OPTIONS,
     ...options,
   };
   const startedAt = clock.getNow();
