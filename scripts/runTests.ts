@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { assertIndexesAreDeclared } from '../dev/stack/indexReport';
 import { runWithLocalStack } from '../dev/stack/localStack';
 
 runWithLocalStack(async () => {
@@ -9,5 +10,6 @@ runWithLocalStack(async () => {
   });
   process.once('exit', () => jestProcess.kill());
   await once(jestProcess, 'exit');
+  await assertIndexesAreDeclared();
   return jestProcess.exitCode ?? 1;
 });
