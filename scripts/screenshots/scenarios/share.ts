@@ -8,19 +8,22 @@ import {
 } from '../../../dev/seed/seedTestAccount';
 import { MAX_LABEL_LENGTH } from '../../../domain/referralInput';
 import { LONG_FACILITY_NAME, LONGEST_LABEL } from '../extremeValues';
+import {
+  createSparseHistory,
+  openTile,
+  returnToList,
+  waitForReadings,
+} from '../referralSteps';
 import type { Scenario, ScenarioContext } from '../scenario';
-import { createSparseHistory, returnToList } from './statistics';
 
 /** Resolves when the preview's share sheet has downloaded the image. */
 async function openShare(
-  { preview, t }: ScenarioContext,
+  context: ScenarioContext,
   label: string,
 ): Promise<void> {
-  await preview.scrollToText(label);
-  await preview.pressText(label);
   await Promise.all([
-    preview.page.waitForEvent('download'),
-    preview.pressButton(t('referralDetail.tiles.Share')),
+    context.preview.page.waitForEvent('download'),
+    openTile(context, label, 'Share'),
   ]);
 }
 
@@ -37,7 +40,7 @@ async function captureCard(
 async function captureDemoFamily(context: ScenarioContext): Promise<void> {
   const { preview, t, captureScreen, captureFullScreen } = context;
   await preview.startApp('family');
-  await preview.waitForText('Tata');
+  await waitForReadings(context, 'Mama');
   await captureCard(context, 'assigned', 'Tata');
   await captureCard(context, 'queued', 'Mama');
   await captureCard(context, 'medical-review', 'Ciocia Hela');
@@ -71,7 +74,7 @@ async function captureEdgeCases(context: ScenarioContext): Promise<void> {
       readings: createSparseHistory([28950, 28760, 28888], endDate, 14),
     },
     unchanged: {
-      label: 'Babcia 👵',
+      label: 'Babcia',
       record: QUEUED_RECORD,
       readings: createSparseHistory([1843, 1843], endDate, 7),
     },
@@ -92,7 +95,7 @@ async function captureEdgeCases(context: ScenarioContext): Promise<void> {
   }
 
   await preview.startApp(userId);
-  await preview.waitForText(context.t('status.assigned'));
+  await waitForReadings(context, LONGEST_LABEL);
   for (const [name, { label }] of Object.entries(seedsByName)) {
     await captureCard(context, name, label);
   }

@@ -5,50 +5,22 @@ import {
   seedTestReferral,
 } from '../../../dev/seed/seedTestAccount';
 import { getWarsawTimestamp } from '../../../dev/seed/seedTime';
-import { addDays, type CalendarDate } from '../../../domain/calendarDate';
 import type { Reading } from '../../../domain/reading';
 import { getCollection } from '../../../functions/src/collections';
 import { LONGEST_LABEL } from '../extremeValues';
+import {
+  createSparseHistory,
+  openTile,
+  returnToList,
+  waitForReadings,
+} from '../referralSteps';
 import type { Scenario, ScenarioContext } from '../scenario';
-
-/** Returns queued readings `intervalDays` apart, of which the last is on `endDate`. */
-export function createSparseHistory(
-  positions: number[],
-  endDate: CalendarDate,
-  intervalDays: number,
-): Reading[] {
-  return positions.map((queuePosition, index) => ({
-    readingDate: addDays(
-      endDate,
-      (index + 1 - positions.length) * intervalDays,
-    ),
-    status: 'queued',
-    queuePosition,
-  }));
-}
-
-async function openStatistics(
-  { preview, t }: ScenarioContext,
-  label: string,
-): Promise<void> {
-  await preview.scrollToText(label);
-  await preview.pressText(label);
-  await preview.pressButton(t('referralDetail.tiles.Statistics'));
-}
-
-export async function returnToList({
-  preview,
-  t,
-}: ScenarioContext): Promise<void> {
-  await preview.pressButton(t('common.back'));
-  await preview.pressButton(t('common.back'));
-}
 
 async function captureDemoFamily(context: ScenarioContext): Promise<void> {
   const { preview, t, captureScreen, captureFullScreen } = context;
   await preview.startApp('family');
-  await preview.waitForText('Tata');
-  await openStatistics(context, 'Mama');
+  await waitForReadings(context, 'Mama');
+  await openTile(context, 'Mama', 'Statistics');
   const chart = preview.page.getByRole('slider');
   await chart.waitFor();
   await captureScreen('statistics');
@@ -61,7 +33,7 @@ async function captureDemoFamily(context: ScenarioContext): Promise<void> {
   await preview.setIsOnline(true);
   await returnToList(context);
 
-  await openStatistics(context, 'Ciocia Hela');
+  await openTile(context, 'Ciocia Hela', 'Statistics');
   await captureFullScreen('statistics-no-positions');
 }
 
@@ -103,13 +75,13 @@ async function captureEdgeCases(context: ScenarioContext): Promise<void> {
   );
 
   await preview.startApp(ownerId);
-  await preview.waitForText(LONGEST_LABEL);
+  await waitForReadings(context, LONGEST_LABEL);
   for (const label of [...Object.keys(histories), 'one-date']) {
-    await openStatistics(context, label);
+    await openTile(context, label, 'Statistics');
     await captureFullScreen(`statistics-${label}`);
     await returnToList(context);
   }
-  await openStatistics(context, LONGEST_LABEL);
+  await openTile(context, LONGEST_LABEL, 'Statistics');
   await preview.page.getByRole('slider').hover();
   await preview.page.mouse.wheel(0, 3000);
   await captureScreen('statistics-long-scrolled');
@@ -117,7 +89,23 @@ async function captureEdgeCases(context: ScenarioContext): Promise<void> {
   await captureScreen('statistics-long');
 }
 
+async function captureUnloadedStates(context: ScenarioContext): Promise<void> {
+  const { preview, t, captureScreen } = context;
+  // A query for readings is left unanswered until the app's timeout.
+  await preview.page.route(/firestore|documents/, async route => {
+    if (!route.request().postData()?.includes('readings')) {
+      await route.fallback();
+    }
+  });
+  await preview.startApp('companion');
+  await openTile(context, 'Moje', 'Statistics');
+  await captureScreen('statistics-loading');
+  await preview.waitForText(t('statistics.loadFailed'));
+  await captureScreen('statistics-load-failed');
+}
+
 export const captureStatistics: Scenario = async context => {
   await captureDemoFamily(context);
   await captureEdgeCases(context);
+  await captureUnloadedStates(context);
 };

@@ -15,7 +15,7 @@ const ESTIMATE_COLUMN = { centerX: 254, width: 172 };
 const ARROW_WIDTH = ARROW_SIZE + spacing.xs;
 
 const VALUE_PROPS = {
-  centerY: 307,
+  centerY: 305,
   height: 40,
   maxFontSize: 22,
   weight: 'semiBold',

@@ -8,7 +8,7 @@ import { CARD_CENTER_X, CARD_HEIGHT, CARD_WIDTH } from './cardSize';
 import { CardText } from './CardText';
 import { QueueFigures } from './QueueFigures';
 
-const BANNER_PATH = `M0 0H${CARD_WIDTH}V276Q${CARD_CENTER_X} 240 0 276z`;
+const BANNER_PATH = `M0 0H${CARD_WIDTH}V270Q${CARD_CENTER_X} 238 0 270z`;
 const STATUS_ICON_SIZE = 52;
 
 const HEADLINE_LAYOUTS = {
@@ -82,8 +82,8 @@ export function ShareCard({ content }: ShareCardProps): ReactNode {
       ) : (
         <CardText
           text={body.summary}
-          centerY={footnote === null ? 330 : 318}
-          height={84}
+          centerY={footnote === null ? 330 : 320}
+          height={76}
           maxFontSize={22}
           weight="semiBold"
           color="text"

@@ -1,10 +1,20 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
+import { seedReferral } from '../../../__tests__/support/referralData';
 import { openReferralWithHistory } from '../../../__tests__/support/referralHistory';
 import {
+  createSignedInDevice,
+  launchApp,
+  syncDevice,
+} from '../../../__tests__/support/testDevice';
+import {
+  openReferral,
   pressButton,
   setIsOnline,
 } from '../../../__tests__/support/userActions';
+import { getAppRuntime } from '../../appRuntime';
+import { storeReferral } from '../../redux/slices/deviceCopySlice';
+import { setHasSyncFailed } from '../../redux/slices/sessionSlice';
 
 const HISTORY = [
   ['2025-12-15', 2000],
@@ -148,6 +158,44 @@ describe('with checks but no positions', () => {
     ]);
 
     expect(screen.getByText(/this referral is not in the queue/)).toBeVisible();
+  });
+});
+
+describe('before the readings reach the device', () => {
+  async function openUnloadedStatistics() {
+    const device = await createSignedInDevice();
+    const { store } = getAppRuntime(device);
+    launchApp(device);
+    await screen.findByText('Add your first referral');
+    await syncDevice(device);
+    store.dispatch(storeReferral(await seedReferral(device)));
+    await openReferral();
+    await pressButton('Statistics');
+    return { device, store };
+  }
+
+  it('shows a skeleton instead of the placeholder', async () => {
+    await openUnloadedStatistics();
+
+    expect(await screen.findByRole('progressbar')).toBeVisible();
+    expect(screen.queryByText(/after the second check/)).toBeNull();
+  });
+
+  it('asks for a connection when offline', async () => {
+    const { device } = await openUnloadedStatistics();
+
+    setIsOnline(device, false);
+
+    expect(await screen.findByText('Needs connection')).toBeVisible();
+  });
+
+  it('loads them on retry after a failed sync', async () => {
+    const { store } = await openUnloadedStatistics();
+    act(() => store.dispatch(setHasSyncFailed(true)));
+
+    await pressButton('Try again');
+
+    expect(await screen.findByText(/after the second check/)).toBeVisible();
   });
 });
 

@@ -1,5 +1,4 @@
 import { StyleSheet } from 'react-native';
-import { colors } from '../../styles/colors';
 import { MIN_TOUCH_SIZE, spacing } from '../../styles/spacing';
 
 /** Below this window width, divided by the font scale, the four columns do not fit. */
