@@ -28,7 +28,7 @@ export async function runScenario(
   const { page, t } = preview;
   if (variant.hasLargeText) {
     page.on('load', () =>
-      page.addStyleTag({ content: createLargeTextStyleSheet() }),
+      page.addStyleTag({ content: createLargeTextStyleSheet(viewport.width) }),
     );
   }
 

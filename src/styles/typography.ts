@@ -40,3 +40,13 @@ export const MAX_FONT_SCALE = 2;
 
 /** Large styles grow less, as the system's own do, so that their words still fit a line. */
 export const MAX_LARGE_FONT_SCALE = 1.4;
+
+const WINDOW_WIDTH_PER_SCALE = 230;
+
+/** Returns 1.4 at 320 dp and 1.7 at 390 dp: the longest Polish words then fit beside an icon. */
+export function getLimitedFontScale(windowWidth: number): number {
+  return Math.min(
+    MAX_FONT_SCALE,
+    Math.max(1, windowWidth / WINDOW_WIDTH_PER_SCALE),
+  );
+}

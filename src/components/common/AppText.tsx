@@ -1,12 +1,12 @@
-import type { ReactNode } from 'react';
-import { Text, type TextProps, type TextStyle } from 'react-native';
+import { type ReactNode, useContext } from 'react';
+import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import { type ColorName, colors } from '../../styles/colors';
 import {
-  MAX_FONT_SCALE,
   MAX_LARGE_FONT_SCALE,
   type TextVariant,
   typography,
 } from '../../styles/typography';
+import { MaxFontScaleContext } from './LimitedScaleView';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -21,11 +21,13 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactNode {
+  const maxFontScale = useContext(MaxFontScaleContext);
   const isLarge = variant === 'display' || variant === 'title';
   return (
     <Text
-      maxFontSizeMultiplier={isLarge ? MAX_LARGE_FONT_SCALE : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={isLarge ? MAX_LARGE_FONT_SCALE : maxFontScale}
       style={[
+        styles.text,
         typography[variant],
         { color: colors[color], textAlign: align },
         style,
@@ -34,3 +36,7 @@ export function AppText({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  text: { maxWidth: '100%' },
+});

@@ -7,10 +7,10 @@ import { useOverlay } from '../../contexts/OverlayContext';
 import { colors } from '../../styles/colors';
 import { layout } from '../../styles/layout';
 import { radius, spacing } from '../../styles/spacing';
-import { MAX_LARGE_FONT_SCALE } from '../../styles/typography';
 import { AppText } from './AppText';
 import { Backdrop } from './Backdrop';
 import { IconButton } from './IconButton';
+import { LimitedScaleView } from './LimitedScaleView';
 
 interface BottomSheetProps {
   title: string;
@@ -25,13 +25,8 @@ export function BottomSheet({ title, children }: BottomSheetProps): ReactNode {
   return (
     <Backdrop justifyContent="flex-end">
       <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
-        <View style={[layout.row, styles.titleRow]}>
-          <AppText
-            role="heading"
-            variant="heading"
-            maxFontSizeMultiplier={MAX_LARGE_FONT_SCALE}
-            style={layout.fill}
-          >
+        <LimitedScaleView style={[layout.row, styles.titleRow]}>
+          <AppText role="heading" variant="heading" style={layout.fill}>
             {title}
           </AppText>
           <IconButton
@@ -39,7 +34,7 @@ export function BottomSheet({ title, children }: BottomSheetProps): ReactNode {
             label={t('common.close')}
             onPress={closeOverlay}
           />
-        </View>
+        </LimitedScaleView>
         <ScrollView
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}

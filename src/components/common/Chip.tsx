@@ -1,11 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, type Tone, tones } from '../../styles/colors';
 import { layout } from '../../styles/layout';
 import { iconSize, radius, spacing } from '../../styles/spacing';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { LimitedScaleView } from './LimitedScaleView';
 
 interface ChipProps {
   icon: LucideIcon;
@@ -16,7 +17,9 @@ interface ChipProps {
 export function Chip({ icon, label, tone }: ChipProps): ReactNode {
   const { foreground, background } = tones[tone];
   return (
-    <View style={[styles.chip, { backgroundColor: colors[background] }]}>
+    <LimitedScaleView
+      style={[styles.chip, { backgroundColor: colors[background] }]}
+    >
       <Icon icon={icon} color={foreground} size={iconSize.small} />
       <AppText
         variant="secondaryStrong"
@@ -25,7 +28,7 @@ export function Chip({ icon, label, tone }: ChipProps): ReactNode {
       >
         {label}
       </AppText>
-    </View>
+    </LimitedScaleView>
   );
 }
 

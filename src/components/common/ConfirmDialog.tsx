@@ -5,11 +5,13 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOverlay } from '../../contexts/OverlayContext';
 import { colors } from '../../styles/colors';
+import { layout } from '../../styles/layout';
 import { radius, spacing } from '../../styles/spacing';
 import { AppText } from './AppText';
 import { Backdrop } from './Backdrop';
 import { Button } from './Button';
 import { ErrorNotice } from './ErrorNotice';
+import { LimitedScaleView } from './LimitedScaleView';
 
 interface ConfirmDialogProps {
   title: string;
@@ -45,12 +47,14 @@ export function ConfirmDialog({
       >
         <ScrollView
           alwaysBounceVertical={false}
-          contentContainerStyle={styles.content}
+          contentContainerStyle={layout.stack}
         >
           <AppText role="heading" variant="heading">
             {title}
           </AppText>
           <AppText color="textSecondary">{message}</AppText>
+        </ScrollView>
+        <LimitedScaleView style={layout.stack}>
           <ErrorNotice error={error} />
           <Button
             variant="danger"
@@ -65,7 +69,7 @@ export function ConfirmDialog({
               onPress={closeOverlay}
             />
           )}
-        </ScrollView>
+        </LimitedScaleView>
       </View>
     </Backdrop>
   );
@@ -74,9 +78,10 @@ export function ConfirmDialog({
 const styles = StyleSheet.create({
   dialog: {
     flexShrink: 1,
+    gap: spacing.lg,
+    padding: spacing.xl,
     marginHorizontal: spacing.lg,
     borderRadius: radius.dialog,
     backgroundColor: colors.surface,
   },
-  content: { gap: spacing.md, padding: spacing.xl },
 });

@@ -7,9 +7,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../styles/colors';
 import { layout } from '../../styles/layout';
 import { MIN_TOUCH_SIZE, spacing } from '../../styles/spacing';
-import { MAX_LARGE_FONT_SCALE } from '../../styles/typography';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { LimitedScaleView } from './LimitedScaleView';
 
 interface HeaderProps {
   title: string;
@@ -39,7 +39,9 @@ export function Header({
 }: HeaderProps): ReactNode {
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.header, { paddingTop: insets.top + spacing.xs }]}>
+    <LimitedScaleView
+      style={[styles.header, { paddingTop: insets.top + spacing.xs }]}
+    >
       <View style={styles.slot}>{left}</View>
       <View style={layout.fill}>
         <AppText
@@ -47,7 +49,6 @@ export function Header({
           variant="heading"
           align="center"
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_LARGE_FONT_SCALE}
         >
           {title}
         </AppText>
@@ -57,7 +58,6 @@ export function Header({
             color="textSecondary"
             align="center"
             numberOfLines={2}
-            maxFontSizeMultiplier={MAX_LARGE_FONT_SCALE}
             style={styles.subtitle}
           >
             {subtitle}
@@ -65,7 +65,7 @@ export function Header({
         )}
       </View>
       <View style={styles.slot}>{right}</View>
-    </View>
+    </LimitedScaleView>
   );
 }
 

@@ -6,6 +6,7 @@ import { layout } from '../../styles/layout';
 import { MIN_TOUCH_SIZE, radius } from '../../styles/spacing';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { LimitedScaleView } from './LimitedScaleView';
 
 export interface IconRowProps {
   icon: LucideIcon;
@@ -25,7 +26,7 @@ export function IconRow({
 }: IconRowProps): ReactNode {
   const { foreground, background } = isDestructive ? tones.danger : tones.brand;
   return (
-    <View style={[layout.row, styles.row]}>
+    <LimitedScaleView style={[layout.row, styles.row]}>
       <View style={[styles.iconBox, { backgroundColor: colors[background] }]}>
         <Icon icon={icon} color={foreground} />
       </View>
@@ -40,7 +41,7 @@ export function IconRow({
         )}
       </View>
       {accessory}
-    </View>
+    </LimitedScaleView>
   );
 }
 

@@ -1,15 +1,15 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useCheckTime } from '../../hooks/useCheckTime';
 import { colors } from '../../styles/colors';
 import { layout } from '../../styles/layout';
 import { iconSize, spacing } from '../../styles/spacing';
-import { MAX_LARGE_FONT_SCALE } from '../../styles/typography';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { LimitedScaleView } from './LimitedScaleView';
 
 interface OfflineBannerProps {
   lastCheckedAt: string | null;
@@ -26,19 +26,18 @@ export function OfflineBanner({
   const time = useCheckTime(lastCheckedAt);
   return (
     isOffline && (
-      <View aria-live="polite" style={styles.banner}>
+      <LimitedScaleView aria-live="polite" style={styles.banner}>
         <Icon icon={WifiOff} color="textOnDark" size={iconSize.small} />
         <AppText
           variant="secondaryStrong"
           color="textOnDark"
-          maxFontSizeMultiplier={MAX_LARGE_FONT_SCALE}
           style={layout.shrink}
         >
           {time === null
             ? t('offline.banner')
             : t('offline.bannerWithTime', { time })}
         </AppText>
-      </View>
+      </LimitedScaleView>
     )
   );
 }

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { type ColorName, colors } from '../../styles/colors';
 import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/spacing';
+import { LimitedScaleView } from './LimitedScaleView';
 
 interface ScreenProps {
   children: ReactNode;
@@ -31,11 +32,11 @@ export function Screen({
       {header ?? <View style={{ height: insets.top }} />}
       <View style={layout.fill}>{children}</View>
       {footer ? (
-        <View
+        <LimitedScaleView
           style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}
         >
           {footer}
-        </View>
+        </LimitedScaleView>
       ) : (
         <View style={{ height: insets.bottom }} />
       )}
