@@ -17,7 +17,7 @@ import {
   describeStayDates,
 } from '../../utils/stayDescription';
 
-export interface CardFigure {
+interface CardFigure {
   value: string;
   caption: string;
 }

@@ -17,7 +17,7 @@ const GLYPH_WIDTHS_EM: [pattern: RegExp, widthEm: number][] = [
 // Covers emoji, which the system's font draws.
 const MAX_GLYPH_WIDTH_EM = 1.4;
 
-export interface TextBounds {
+interface TextBounds {
   width: number;
   height: number;
   maxFontSize: number;

@@ -41,6 +41,7 @@ export function ChartTouchArea({ onSelect }: ChartTouchAreaProps): ReactNode {
       // Returning true stops Android's scroll view from intercepting a drag that drifts vertically.
       onResponderGrant={() => true}
       onResponderMove={reportTouch}
+      onResponderRelease={reportTouch}
     >
       <View
         testID="chart-tap-area"

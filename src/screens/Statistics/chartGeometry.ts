@@ -15,7 +15,7 @@ const DATE_LABEL_WIDTH_EM = { day: 3.4, week: 3.4, month: 4.4 };
 // Leaves room for a label at the edge, which shifts inwards by up to half its width.
 const DATE_LABEL_SPACING_RATIO = 1.45;
 
-export interface ChartPoint {
+interface ChartPoint {
   x: number;
   y: number;
 }
