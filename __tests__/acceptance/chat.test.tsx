@@ -52,8 +52,10 @@ it("check 8: Chat appears once assigned, and two users see each other's messages
   await pressButton('Check now', firstApp);
   await pressButton('Chat', firstApp);
   await submitNickname('Sosna', firstApp);
+  await firstApp.findByText('You are the first person here');
   await openChat(secondApp);
   await submitNickname('Bursztyn', secondApp);
+  await secondApp.findByText('No messages yet');
   await sendText('Who is taking the train?', firstApp);
   await sendText('I am', secondApp);
 

@@ -92,6 +92,7 @@ export async function openChat(app = screen) {
   await pressButton('Chat', app);
 }
 
+/** Waits for the first snapshots: the emulator can omit a write that commits while a listener starts. */
 export async function openEmptyRoom() {
   const stay = await launchAsMember();
   await openChat();

@@ -39,6 +39,13 @@ const captureDemoRoom: Scenario = async ({ preview, t, captureScreen }) => {
   await captureScreen('chat');
   await preview.pressButton(t('chat.info.title'));
   await captureScreen('chat-info');
+  await preview.pressButton(t('common.close'));
+
+  await preview.typeText(t('chat.composer.label'), 'O której?');
+  await preview.setIsOnline(false);
+  await preview.waitForText(t('offline.needsConnection'));
+  await preview.pressButton(t('chat.composer.send'));
+  await captureScreen('chat-send-failed');
 };
 
 const captureJoining: RoomScenario = async (context, referral) => {
@@ -74,12 +81,6 @@ const captureComposer: Scenario = async ({ preview, t, captureScreen }) => {
   await preview.typeText(label, LONG_TEXT);
   await captureScreen('chat-too-long');
 
-  await preview.typeText(label, 'Kto jedzie pociągiem?');
-  await preview.setIsOnline(false);
-  await preview.waitForText(t('offline.needsConnection'));
-  await preview.pressButton(t('chat.composer.send'));
-  await captureScreen('chat-send-failed');
-  await preview.setIsOnline(true);
   await preview.pressButton(t('common.back'));
   await captureScreen('chat-discard-dialog');
   await preview.pressButton(t('discard.cancel'));

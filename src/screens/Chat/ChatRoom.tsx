@@ -1,6 +1,7 @@
 import { type ReactNode, useCallback } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Referral } from '../../../domain/referral';
+import { LimitedScaleView } from '../../components/common/LimitedScaleView';
 import { Screen } from '../../components/common/Screen';
 import { useServices } from '../../contexts/ServicesContext';
 import { type Member, subscribeToMembers } from '../../services/api/chatApi';
@@ -63,9 +64,9 @@ export function ChatRoom({
     >
       {!isReady && <SubscriptionFallback status={status} />}
       {isReady && status.isDisconnected && (
-        <View style={styles.notice}>
+        <LimitedScaleView style={styles.notice}>
           <ConnectionNotice />
-        </View>
+        </LimitedScaleView>
       )}
       {isReady &&
         (hasMessages ? (

@@ -117,12 +117,15 @@ it('shows "Needs connection" while the listeners are dropped on an online device
 });
 
 it('shows an error for a malformed document until it is corrected', async () => {
-  const { roomId } = await openEmptyRoom();
-
+  const { roomId } = await launchAsMember();
   const messagePath = await seedMessage(roomId, { body: 7 });
+
+  await openChat();
 
   expect(await screen.findByText('Could not load the chat')).toBeVisible();
   await pressButton('Try again');
+  expect(screen.getByLabelText('Loading')).toBeVisible();
+  await screen.findByText('Could not load the chat');
   await updateDocument(messagePath, { body: 'Hello' });
   expect(await screen.findByText('Hello')).toBeVisible();
 });

@@ -14,7 +14,7 @@ import {
   typeText,
 } from '../../../__tests__/support/userActions';
 
-const NO_CONNECTION = 'No connection. Send again when you are online.';
+const NO_CONNECTION = /^Could not connect/;
 const EARLIER_VERSION_SENT = /^The earlier text was delivered/;
 
 async function startSuspendedSend(text) {
@@ -155,7 +155,7 @@ it('clears the input and the error when the server finishes after the timeout', 
   await screen.findByText(/^This is taking too long/, {}, { timeout: 40000 });
   await expectInputText('Hello');
 
-  await commit.deliverWithoutResponse();
+  commit.resumeRequest();
 
   await expectInputText('');
   expect(screen.queryByText(/^This is taking too long/)).toBeNull();

@@ -9,7 +9,6 @@ import { AppText } from '../../components/common/AppText';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { getFailureReason } from '../../services/api/failureReason';
 import type { ColorName } from '../../styles/colors';
-import { MAX_LARGE_FONT_SCALE } from '../../styles/typography';
 import { getErrorMessage } from '../../utils/errorMessage';
 
 const COUNTDOWN_CHARACTER_COUNT = 100;
@@ -20,15 +19,11 @@ function describeSendError(error: Error, t: TFunction): string {
       defaultValue: t('errors.invalidInput'),
     });
   }
-  switch (getFailureReason(error)) {
-    // Firestore gives no reason. A ban, a closed room and a lost membership have their own states, which leaves the rate limit.
-    case 'permissionDenied':
-      return t('chat.composer.tooFast');
-    case 'noConnection':
-      return t('chat.composer.noConnection');
-    default:
-      return getErrorMessage(error, t);
+  // Firestore gives no reason. A ban, a closed room and a lost membership have their own states, which leaves the rate limit.
+  if (getFailureReason(error) === 'permissionDenied') {
+    return t('chat.composer.tooFast');
   }
+  return getErrorMessage(error, t);
 }
 
 function describeDraft(
@@ -66,11 +61,7 @@ export function DraftStatus({ draft }: DraftStatusProps): ReactNode {
   useAnnouncement(hasSendOutcome ? status?.text : undefined);
   return (
     status !== null && (
-      <AppText
-        variant="secondaryStrong"
-        color={status.color}
-        maxFontSizeMultiplier={MAX_LARGE_FONT_SCALE}
-      >
+      <AppText variant="secondaryStrong" color={status.color}>
         {status.text}
       </AppText>
     )

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { screen, waitFor } from '@testing-library/react-native';
 import {
   launchAsMember,
@@ -25,9 +24,9 @@ async function openHistory(messageCount, isBlocked = () => false) {
 
 function expectItemCount(itemCount) {
   return waitFor(() =>
-    expect(screen.UNSAFE_getByType(FlashList.type).props.data).toHaveLength(
-      itemCount,
-    ),
+    expect(
+      screen.UNSAFE_getByProps({ 'aria-label': 'Messages' }).props.data,
+    ).toHaveLength(itemCount),
   );
 }
 

@@ -57,7 +57,9 @@ export function RoomAccessGuard({
         <EmptyState
           icon={Lock}
           title={t('chat.join.refused')}
-          message={isBanned ? t('errors.banned') : t('errors.roomReadOnly')}
+          message={t(
+            isBanned ? 'chat.restriction.banned' : 'errors.roomReadOnly',
+          )}
         />
       ) : (
         <SubscriptionFallback status={status} />

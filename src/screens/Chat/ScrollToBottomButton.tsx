@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Icon } from '../../components/common/Icon';
+import { LimitedScaleView } from '../../components/common/LimitedScaleView';
 import { Touchable } from '../../components/common/Touchable';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { colors } from '../../styles/colors';
 import { layout } from '../../styles/layout';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../../styles/spacing';
-import { MAX_LARGE_FONT_SCALE } from '../../styles/typography';
 
 interface ScrollToBottomButtonProps {
   newMessageCount: number;
@@ -35,14 +35,11 @@ export function ScrollToBottomButton({
     >
       <Icon icon={ArrowDown} color="textOnDark" />
       {countLabel !== undefined && (
-        <AppText
-          variant="secondaryStrong"
-          color="textOnDark"
-          maxFontSizeMultiplier={MAX_LARGE_FONT_SCALE}
-          style={styles.label}
-        >
-          {countLabel}
-        </AppText>
+        <LimitedScaleView style={styles.label}>
+          <AppText variant="secondaryStrong" color="textOnDark">
+            {countLabel}
+          </AppText>
+        </LimitedScaleView>
       )}
     </Touchable>
   );
