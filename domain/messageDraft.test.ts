@@ -3,12 +3,12 @@ import {
   applyDelivery,
   applyEdit,
   applyFailure,
-  createDraft,
+  createMessageDraft,
 } from './messageDraft';
 
 const STORED_MESSAGE = { id: 'first', body: 'Hello' };
 const PENDING_DRAFT = applyAttempt(
-  applyEdit(createDraft('first'), ' Hello\n'),
+  applyEdit(createMessageDraft('first'), ' Hello\n'),
   'Hello',
 );
 const FAILED_DRAFT = applyFailure(PENDING_DRAFT, 'first', new Error('timeout'));
@@ -50,13 +50,13 @@ it.each([
 );
 
 it('ignores a repeated delivery of the previous message', () => {
-  const draft = applyEdit(createDraft('second'), 'Hello');
+  const draft = applyEdit(createMessageDraft('second'), 'Hello');
 
   expect(applyDelivery(draft, STORED_MESSAGE, 'third')).toBe(draft);
 });
 
 it('ignores a failure of the previous message', () => {
-  const draft = createDraft('second');
+  const draft = createMessageDraft('second');
 
   expect(applyFailure(draft, 'first', new Error('timeout'))).toBe(draft);
 });

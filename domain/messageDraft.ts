@@ -12,7 +12,7 @@ export interface MessageDraft {
   isEarlierVersionSent: boolean;
 }
 
-export function createDraft(messageId: string): MessageDraft {
+export function createMessageDraft(messageId: string): MessageDraft {
   return {
     messageId,
     text: '',
@@ -57,7 +57,7 @@ export function applyDelivery(
   if (id !== draft.messageId) {
     return draft;
   }
-  const nextDraft = createDraft(nextMessageId);
+  const nextDraft = createMessageDraft(nextMessageId);
   const text = draft.text.trimStart();
   if (text === '' || text.trimEnd() === body) {
     return nextDraft;

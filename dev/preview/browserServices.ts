@@ -1,8 +1,6 @@
-import { captureRef } from 'react-native-view-shot';
 import type {
   BackgroundFetch,
   Connectivity,
-  ImageCapture,
   KeyValueStorage,
   ShareSheet,
   Toast,
@@ -42,15 +40,6 @@ export const browserToast: Toast = {
     document.body.append(element);
     setTimeout(() => element.remove(), TOAST_DURATION_MS);
   },
-};
-
-export const browserImageCapture: ImageCapture = {
-  captureView: (viewRef, { widthPx, heightPx }) =>
-    captureRef(viewRef, {
-      result: 'data-uri',
-      width: widthPx,
-      height: heightPx,
-    }),
 };
 
 /** Downloads the image, since a desktop browser has no share sheet. */

@@ -39,6 +39,9 @@
       textarea {
         outline: none;
       }
+      textarea {
+        field-sizing: content;
+      }
       dialog {
         border: 0;
         border-radius: 16px;

@@ -7,11 +7,11 @@ import { consoleCrashReporter } from '../consoleCrashReporter';
 import { createEmulatorClients } from '../emulatorClients';
 import { signInWithTestLogin } from '../testLogins';
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { browserImageCapture } from './browserImageCapture';
 import { browserNotifications } from './browserNotifications';
 import {
   browserBackgroundFetch,
   browserConnectivity,
-  browserImageCapture,
   browserShareSheet,
   browserToast,
   createBrowserStorage,

@@ -114,7 +114,7 @@ const MESSAGES_BY_DAY: MessageRow[][] = [
       'zofia',
       'Czy ktoś z Państwa chodzi z kijkami? Szukam towarzystwa na spacery wokół tężni.',
     ],
-    [9, 5, 'krystyna', 'Chętnie, Pani Zofio, byle nie za szybko 🙂'],
+    [9, 5, 'krystyna', 'Chętnie, Pani Zofio, byle nie za szybko!'],
     [
       16,
       18,

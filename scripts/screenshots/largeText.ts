@@ -11,7 +11,7 @@ function createRules(containerSelector: string, maxScale: number): string[] {
       const scale = ['display', 'title'].includes(variant)
         ? MAX_LARGE_FONT_SCALE
         : maxScale;
-      return `${containerSelector} [style*="font-size: ${fontSize}px"]:not([aria-hidden] > *) {
+      return `${containerSelector} [style*="font-size: ${fontSize}px"]:not([aria-hidden] > *, svg *) {
       font-size: ${fontSize * scale}px !important;
       line-height: ${lineHeight * scale}px !important;
     }`;

@@ -6,7 +6,7 @@ import {
   applyDelivery,
   applyEdit,
   applyFailure,
-  createDraft,
+  createMessageDraft,
   type MessageDraft,
 } from '../../../domain/messageDraft';
 import { useServices } from '../../contexts/ServicesContext';
@@ -30,7 +30,7 @@ export function useMessageDraft(
   const userId = useUserId();
   const isOnline = useAppSelector(selectIsOnline);
   const [draft, setDraft] = useState(() =>
-    createDraft(createMessageId(firebase, roomId)),
+    createMessageDraft(createMessageId(firebase, roomId)),
   );
   const { messageId } = draft;
 

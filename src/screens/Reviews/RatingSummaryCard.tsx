@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
-import { ProportionBar } from '../../components/reviews/ProportionBar';
+import { ProportionBar } from '../../components/common/ProportionBar';
 import { StarRating } from '../../components/reviews/StarRating';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { RatingSummary } from '../../services/api/reviewApi';

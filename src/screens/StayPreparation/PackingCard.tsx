@@ -8,7 +8,7 @@ import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { Chip } from '../../components/common/Chip';
-import { ProportionBar } from '../../components/reviews/ProportionBar';
+import { ProportionBar } from '../../components/common/ProportionBar';
 import { useOverlay } from '../../contexts/OverlayContext';
 import { layout } from '../../styles/layout';
 import { AddItemSheet } from './AddItemSheet';

@@ -8,7 +8,8 @@ import { rejectOnTimeout } from './timeout';
 
 const DELETION_TIMEOUT_MS = 120 * 1000;
 
-const userSchema = z.object({
+export const userSchema = z.object({
+  banned: z.boolean(),
   autoCheck: z.boolean(),
   lastSeenAt: z.iso.datetime(),
   deletionStartedAt: z.iso.datetime().nullable(),

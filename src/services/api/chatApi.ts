@@ -14,6 +14,7 @@ import * as z from 'zod';
 import type { CallableRequests } from '../../../domain/callableApi';
 import { type Message, messageSchema } from '../../../domain/message';
 import type { Unsubscribe } from '../AppServices';
+import { userSchema } from './accountApi';
 import { callFunction } from './callFunction';
 import type { FirebaseClients } from './firebaseClients';
 import { parseDocument } from './firestoreAccess';
@@ -22,7 +23,6 @@ import { getMessageCollection } from './messageApi';
 const LISTEN_OPTIONS = { includeMetadataChanges: true };
 
 const joinResponseSchema = z.object({ roomId: z.string() });
-const banSchema = z.object({ banned: z.boolean() });
 const memberSchema = z.object({
   userId: z.string(),
   roomId: z.string(),
@@ -93,7 +93,7 @@ export function subscribeToBan(
     createSnapshotObserver(
       observer,
       (snapshot: DocumentSnapshot) =>
-        snapshot.exists() && parseDocument(banSchema, snapshot).banned,
+        snapshot.exists() && parseDocument(userSchema, snapshot).banned,
     ),
   );
 }

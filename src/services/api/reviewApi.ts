@@ -1,8 +1,6 @@
 import {
   collection,
-  doc,
   getCountFromServer,
-  getDocFromServer,
   getDocsFromServer,
   limit,
   orderBy,
@@ -14,6 +12,7 @@ import {
 } from 'firebase/firestore';
 import type { CallableRequests } from '../../../domain/callableApi';
 import { MAX_RATING, type Review, reviewSchema } from '../../../domain/review';
+import { fetchUser } from './accountApi';
 import { callFunction } from './callFunction';
 import type { FirebaseClients } from './firebaseClients';
 import { fetchDocuments, parseDocument } from './firestoreAccess';
@@ -104,21 +103,21 @@ export async function fetchReviewPage(
 }
 
 export async function fetchReviewAuthor(
-  { firestore }: FirebaseClients,
+  firebase: FirebaseClients,
   userId: string,
 ): Promise<ReviewAuthor> {
   const [ownReviews, user] = await Promise.all([
     fetchDocuments(
       reviewSchema,
       query(
-        collection(firestore, 'reviews'),
+        collection(firebase.firestore, 'reviews'),
         where('userId', '==', userId),
         orderBy('createdAt', 'desc'),
       ),
     ),
-    rejectOnTimeout(getDocFromServer(doc(firestore, 'users', userId))),
+    fetchUser(firebase, userId),
   ]);
-  return { ownReviews, isBanned: user.get('banned') === true };
+  return { ownReviews, isBanned: user?.banned ?? false };
 }
 
 export async function createReview(
