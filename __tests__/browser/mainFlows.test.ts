@@ -77,7 +77,7 @@ async function joinChat(record, nickname) {
   await preview.pressButton('Chat');
   await preview.typeText('Nickname', nickname);
   await preview.pressButton('Join the chat');
-  await preview.waitForText('Say hello');
+  await preview.waitForText(/first person|No messages yet/);
   return preview;
 }
 

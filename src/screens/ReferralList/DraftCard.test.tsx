@@ -149,6 +149,7 @@ describe('interrupted add', () => {
   it('ends with one referral when the server finishes after the app has timed out', async () => {
     const device = await createSignedInDevice();
     launchApp(device);
+    await screen.findByText('Add your first referral');
     const fireTimeouts = captureTimeouts(35000);
     const addRequests = interceptRequests(
       '/addReferral',
