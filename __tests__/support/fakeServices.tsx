@@ -68,7 +68,10 @@ export function createFakeServices({
   return {
     crashReporter: { reportError: jest.fn(async () => {}) },
     connectivity: createFakeConnectivity(isOnline),
-    imageCapture: { captureView: jest.fn(async () => 'file:///card.png') },
+    imageCapture: {
+      captureView: jest.fn(async () => 'file:///card.png'),
+      deleteCapture: jest.fn(async () => {}),
+    },
     shareSheet: { shareImage: jest.fn(async () => {}) },
     toast: { showMessage: jest.fn() },
     notifications: createFakeNotifications(),

@@ -11,6 +11,8 @@ async function createFontFaceRule(fontFamily: string): Promise<string> {
 
 /** Rasterises the view's SVG with embedded fonts, since an SVG image cannot use those of the page. */
 export const browserImageCapture: ImageCapture = {
+  // A data URI leaves no file behind.
+  deleteCapture: async () => {},
   async captureView(viewRef, { widthPx, heightPx }) {
     const view: unknown = viewRef.current;
     const svg = view instanceof Element && view.querySelector('svg');

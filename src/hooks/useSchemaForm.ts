@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import type * as z from 'zod';
 import { getFieldErrors } from '../../domain/fieldErrors';
+import { useLateErrorToast } from './useLateErrorToast';
 
 interface SchemaFormOptions<Values, Result> {
   schema: z.ZodType<Values>;
@@ -44,6 +45,7 @@ export function useSchemaForm<Values extends FormikValues, Result>({
   const { t } = useTranslation();
   const mutation = useMutation({
     mutationFn: (values: Values) => onSubmit(values),
+    onError: useLateErrorToast(),
   });
   // A second tap can arrive before the render that disables the button.
   const isInFlightRef = useRef(false);

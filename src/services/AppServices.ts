@@ -27,11 +27,12 @@ export interface ImageSize {
 }
 
 export interface ImageCapture {
-  /** Resolves with the URI of a PNG of exactly `size` physical pixels. */
+  /** Resolves with the URI of a PNG of exactly `size` physical pixels, which replaces the previous one. */
   captureView(
     viewRef: RefObject<View | null>,
     size: ImageSize,
   ): Promise<string>;
+  deleteCapture(): Promise<void>;
 }
 
 export interface ShareSheet {

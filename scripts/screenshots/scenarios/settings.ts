@@ -45,4 +45,10 @@ export const captureSettings: Scenario = async ({
   await preview.page.reload();
   await preview.waitForText(t('accountClosed.notFound.title'));
   await captureScreen('account-not-found');
+  await seedContext.auth.deleteUser(userId);
+  await preview.page.reload();
+  await preview.waitForText(t('accountClosed.signInFailed.title'));
+  await captureScreen('account-sign-in-failed');
+  await preview.pressButton(t('accountClosed.signInFailed.action'));
+  await captureScreen('account-restart-dialog');
 };

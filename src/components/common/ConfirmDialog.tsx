@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOverlay } from '../../contexts/OverlayContext';
+import { useLateErrorToast } from '../../hooks/useLateErrorToast';
 import { colors } from '../../styles/colors';
 import { layout } from '../../styles/layout';
 import { radius, spacing } from '../../styles/spacing';
@@ -38,6 +39,7 @@ export function ConfirmDialog({
   const insets = useSafeAreaInsets();
   const { mutate, isPending, error } = useMutation({
     mutationFn: async () => onConfirm(),
+    onError: useLateErrorToast(),
   });
 
   return (

@@ -87,3 +87,20 @@ it('leaves the card once dismissed', async () => {
   await screen.findByRole('heading', { name: 'Referrals' });
   expect(screen.queryByText('New: a stay has been assigned')).toBeNull();
 });
+
+it('keeps an undismissed new facility when the dates change too', async () => {
+  const { device, referral } = await launchWithReferral({ record: STAY });
+  const movedStay = { ...STAY, facilityName: 'Sanatorium Sosna' };
+  await runServerCheck(device, referral, movedStay);
+  await syncDevice(device);
+
+  await runServerCheck(device, referral, {
+    ...movedStay,
+    stayEnd: '2099-03-10',
+  });
+  await syncDevice(device);
+
+  expect(
+    await screen.findByText(/^New sanatorium: .* New dates: /),
+  ).toBeVisible();
+});

@@ -53,6 +53,12 @@ function mergeEntry(
   if (change === null || change.kind === 'positionChanged') {
     return { ...entry, referral };
   }
+  if (change.kind === 'stayChanged' && entry.change?.kind === 'stayChanged') {
+    // Compares with the stay before the undismissed change, so that the notice covers both.
+    const earliestReferral = { ...entry.referral, ...entry.change.previous };
+    const combinedChange = findReferralChange(earliestReferral, referral);
+    return { ...entry, referral, change: combinedChange ?? change };
+  }
   return { ...entry, referral, change };
 }
 

@@ -1,7 +1,9 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { clearDeviceData } from '../actions';
+import { setUserId } from './accountSlice';
 
-export type AccountStatus = 'active' | 'deletionStarted' | 'notFound';
+export type AccountStatus =
+  'active' | 'signInFailed' | 'deletionStarted' | 'notFound';
 
 interface SessionState {
   isOnline: boolean;
@@ -42,10 +44,14 @@ export const sessionSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addCase(clearDeviceData, ({ isOnline }) => ({
-      ...initialState,
-      isOnline,
-    })),
+    builder
+      .addCase(setUserId, state => {
+        state.accountStatus = 'active';
+      })
+      .addCase(clearDeviceData, ({ isOnline }) => ({
+        ...initialState,
+        isOnline,
+      })),
 });
 
 export const {

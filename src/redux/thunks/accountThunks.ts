@@ -1,4 +1,5 @@
 import * as accountApi from '../../services/api/accountApi';
+import { removeStoredSignIn } from '../../services/api/authPersistence';
 import { getFailureReason } from '../../services/api/failureReason';
 import { clearDeviceData } from '../actions';
 import { selectReferrals } from '../selectors';
@@ -8,7 +9,8 @@ import { assertIsOnline } from './preconditions';
 import { syncDeviceCopy } from './syncThunks';
 
 export function deleteAccount(): AppThunk {
-  return async (dispatch, getState, { firebase, notifications }) => {
+  return async (dispatch, getState, services) => {
+    const { firebase, storage, notifications, imageCapture } = services;
     assertIsOnline(getState());
     const referrals = selectReferrals(getState());
     try {
@@ -19,9 +21,13 @@ export function deleteAccount(): AppThunk {
       throw error;
     }
     dispatch(clearDeviceData());
-    await Promise.all(
-      referrals.map(referral => notifications.cancelNotification(referral.id)),
-    );
+    await Promise.all([
+      removeStoredSignIn(storage),
+      imageCapture.deleteCapture(),
+      ...referrals.map(referral =>
+        notifications.cancelNotification(referral.id),
+      ),
+    ]);
   };
 }
 

@@ -54,12 +54,6 @@ function submitDraft(draft: Draft): AppThunk<Referral> {
         dispatch(syncReadings());
       }
       return referral;
-    } catch (error) {
-      if (isConnectionFailure(error)) {
-        // Schedules another sync, which submits the draft again.
-        dispatch(setHasSyncFailed(true));
-      }
-      throw error;
     } finally {
       dispatch(endDraftSubmission(draft.id));
     }
@@ -87,6 +81,8 @@ export function addReferral(
       return await dispatch(submitDraft(draft));
     } catch (error) {
       if (isConnectionFailure(error)) {
+        // Schedules one more sync, which submits the draft again.
+        dispatch(setHasSyncFailed(true));
         return null;
       }
       dispatch(removeDraft(draft.id));

@@ -18,15 +18,16 @@ import { notifyAboutChanges } from './notificationThunks';
 function syncAccount(userId: string): AppThunk<boolean> {
   return async (dispatch, getState, { firebase }) => {
     const signedInUserId = await accountApi.getSignedInUserId(firebase);
-    if (signedInUserId !== null && signedInUserId !== userId) {
+    if (signedInUserId === null) {
+      dispatch(setAccountStatus('signInFailed'));
+      return false;
+    }
+    if (signedInUserId !== userId) {
       // The device's data belongs to one account and must not appear under another.
       dispatch(clearDeviceData());
       return false;
     }
-    const user =
-      signedInUserId === null
-        ? null
-        : await accountApi.fetchUser(firebase, userId);
+    const user = await accountApi.fetchUser(firebase, userId);
     if (getState().account.userId !== userId) {
       return false;
     }

@@ -1,5 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import {
+  interceptRequests,
+  restoreNetwork,
+} from '../../../__tests__/support/network';
+import {
   readDocument,
   updateDocument,
 } from '../../../__tests__/support/serverData';
@@ -19,9 +23,10 @@ it('offers to start again when the account no longer exists', async () => {
   const { device } = await launchWithReferral();
   await callFunction(device.firebase, 'deleteAllData', null);
   launchApp(await restartDevice(device));
-  await screen.findByText('This account no longer exists');
+  await screen.findByText(/the account no longer exists/);
 
   await pressButton('Start again');
+  await pressButton('Remove and start again');
 
   expect(await screen.findByRole('button', { name: 'Start' })).toBeVisible();
 });
@@ -49,4 +54,20 @@ it('finishes an interrupted deletion', async () => {
 
   await screen.findByRole('button', { name: 'Start' });
   expect(await readDocument(`referrals/${referral.id}`)).toBeUndefined();
+});
+
+it('restores the account at the next launch after an Auth server error', async () => {
+  const { device, referral } = await launchWithReferral();
+  interceptRequests('accounts:lookup', async () =>
+    Response.json({ error: { message: 'UNAVAILABLE' } }, { status: 503 }),
+  );
+  const failedDevice = await restartDevice(device);
+  launchApp(failedDevice);
+  await screen.findByText('Your account cannot be opened');
+  restoreNetwork();
+  await updateDocument(`referrals/${referral.id}`, { label: 'Grandma' });
+
+  launchApp(await restartDevice(failedDevice));
+
+  expect(await screen.findByText('Grandma')).toBeVisible();
 });

@@ -1,12 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { CalendarDate } from '../../../domain/calendarDate';
+import {
+  type CalendarDate,
+  countDaysBetween,
+} from '../../../domain/calendarDate';
 import { type Estimate, MAX_ESTIMATE_DAYS } from '../../../domain/estimate';
 import { DAYS_PER_WEEK } from '../../../domain/weeklyRate';
 import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useToday } from '../../hooks/useToday';
 import { colors } from '../../styles/colors';
 import { radius, spacing } from '../../styles/spacing';
 import { roundWeeklyRate } from '../../utils/queueDescription';
@@ -37,16 +41,26 @@ interface EstimateCardProps {
 export function EstimateCard({ estimate }: EstimateCardProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const today = useToday();
   const isTooDistant = estimate.remainingDays > MAX_ESTIMATE_DAYS;
-  const weekCount = Math.max(
-    1,
-    Math.round(estimate.remainingDays / DAYS_PER_WEEK),
-  );
   const weeklyRate = roundWeeklyRate(estimate.weeklyRate);
   const rate = t('estimate.rate', {
     count: weeklyRate,
     value: formatter.formatNumber(weeklyRate),
   });
+
+  function getExplanation(): string {
+    if (isTooDistant) {
+      return t('estimate.tooDistantExplanation', { rate });
+    }
+    // The estimate counts from its latest reading, which can be weeks old.
+    const dayCount = countDaysBetween(today, estimate.estimatedDate);
+    if (dayCount < 0) {
+      return t('estimate.outdatedExplanation');
+    }
+    const weekCount = Math.max(1, Math.round(dayCount / DAYS_PER_WEEK));
+    return t('estimate.explanation', { count: weekCount, rate });
+  }
 
   return (
     <Card isHighlighted>
@@ -70,9 +84,7 @@ export function EstimateCard({ estimate }: EstimateCardProps): ReactNode {
         </View>
       )}
       <AppText variant="secondary" color="textOnDark">
-        {isTooDistant
-          ? t('estimate.tooDistantExplanation', { rate })
-          : t('estimate.explanation', { count: weekCount, rate })}
+        {getExplanation()}
       </AppText>
     </Card>
   );

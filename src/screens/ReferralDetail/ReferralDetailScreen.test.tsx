@@ -1,6 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Modal } from 'react-native';
-import { failRequests } from '../../../__tests__/support/network';
+import {
+  failRequests,
+  interceptRequests,
+} from '../../../__tests__/support/network';
 import {
   backdateLastCheck,
   createAssignedRecord,
@@ -172,4 +175,22 @@ it('keeps the referral when its deletion fails', async () => {
   await pressButton('Cancel');
 
   expect(screen.getByText('1843')).toBeVisible();
+});
+
+it('reports a deletion that fails after its dialog was closed', async () => {
+  const { device } = await openDetail(QUEUED_RECORD);
+  let rejectRequest;
+  interceptRequests(
+    '/deleteReferral',
+    () => new Promise((_resolve, reject) => (rejectRequest = reject)),
+  );
+  await pressButton('More options');
+  await pressButton('Delete');
+  await pressButton('Delete referral');
+  await waitFor(() => expect(rejectRequest).toBeDefined());
+  fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+
+  rejectRequest(new TypeError('Network request failed'));
+
+  await expectToast(device, expect.stringMatching(/^Could not connect/));
 });

@@ -3,7 +3,7 @@ import type { AppServices } from '../AppServices';
 import { backgroundFetch } from './backgroundFetch';
 import { createConnectivity } from './connectivity';
 import { DatePicker } from './DatePicker';
-import { imageCapture } from './imageCapture';
+import { createImageCapture } from './imageCapture';
 import { locale } from './locale';
 import { createNotifications } from './notifications';
 import { shareSheet } from './shareSheet';
@@ -18,7 +18,7 @@ export function createDeviceServices(): DeviceServices {
   return {
     storage,
     connectivity: createConnectivity(),
-    imageCapture,
+    imageCapture: createImageCapture(storage),
     shareSheet,
     toast,
     notifications: createNotifications(systemClock),

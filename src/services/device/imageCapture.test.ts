@@ -1,8 +1,14 @@
 import { PixelRatio, Platform } from 'react-native';
-import { captureRef } from 'react-native-view-shot';
-import { imageCapture } from './imageCapture';
+import { captureRef, releaseCapture } from 'react-native-view-shot';
+import { createMemoryStorage } from '../../../__tests__/support/fakeServices';
+import { createImageCapture } from './imageCapture';
 
-jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
+jest.mock('react-native-view-shot', () => ({
+  captureRef: jest.fn(async () => 'file:///card.png'),
+  releaseCapture: jest.fn(),
+}));
+
+const IMAGE_SIZE = { widthPx: 1080, heightPx: 1350 };
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -16,7 +22,10 @@ it.each([
     jest.spyOn(PixelRatio, 'get').mockReturnValue(3);
     const viewRef = { current: {} };
 
-    await imageCapture.captureView(viewRef, { widthPx: 1080, heightPx: 1350 });
+    await createImageCapture(createMemoryStorage()).captureView(
+      viewRef,
+      IMAGE_SIZE,
+    );
 
     expect(captureRef).toHaveBeenLastCalledWith(viewRef, {
       format: 'png',
@@ -26,3 +35,12 @@ it.each([
     });
   },
 );
+
+it('deletes the file of an earlier launch', async () => {
+  const storage = createMemoryStorage();
+  await createImageCapture(storage).captureView({ current: {} }, IMAGE_SIZE);
+
+  await createImageCapture(storage).deleteCapture();
+
+  expect(releaseCapture).toHaveBeenCalledWith('file:///card.png');
+});

@@ -51,6 +51,7 @@ describe('showNotification', () => {
     await notifications.showNotification(NOTIFICATION);
 
     expect(notifee.createChannel).toHaveBeenLastCalledWith({
+      vibration: false,
       id: 'referral-changes',
       name: 'Referral changes',
     });

@@ -33,9 +33,13 @@ export function createNotifications(clock: Clock): Notifications {
       return canShowNotifications(authorizationStatus);
     },
 
-    // `sound` is unset on purpose: the daily check starts in the early morning.
+    // No sound and no vibration: the daily check starts in the early morning.
     async showNotification({ referralId, title, body, channelName }) {
-      await notifee.createChannel({ id: CHANNEL_ID, name: channelName });
+      await notifee.createChannel({
+        id: CHANNEL_ID,
+        name: channelName,
+        vibration: false,
+      });
       await notifee.displayNotification({
         id: referralId,
         title,
