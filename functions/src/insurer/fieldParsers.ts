@@ -15,7 +15,7 @@ import {
   normalizeWords,
 } from './phrases';
 
-// Each parser takes one normalised line and returns null when it cannot read it with certainty.
+// Each parser takes the normalised lines of one value and returns null when it cannot read them with certainty.
 
 const STATUS_MATCHERS = insurerStatusSchema.options.map(status => ({
   status,
@@ -24,7 +24,7 @@ const STATUS_MATCHERS = insurerStatusSchema.options.map(status => ({
 
 // "1843", "1 843" or "1.843", optionally followed by the queue length or a remark in parentheses.
 const QUEUE_POSITION =
-  /^(\d{1,3}(?:[ .]\d{3})+|\d+)\.?(?: (?:z|na) \d[\d .]*)?(?: \([^()]*\))?$/;
+  /^(\d{1,3}(?:[ .]\d{3})+|\d+)\.?(?:\s(?:z|na)\s\d[\d .]*)?(?:\s\([^()]*\))?$/;
 
 const MONTH_NAMES = [
   'stycznia',
@@ -44,10 +44,7 @@ const MONTH_NAMES = [
 const DATE = String.raw`(\d{4} \d\d \d\d|\d\d? (?:\d\d?|[a-z]+) \d{4})(?: ?r| roku)?`;
 const SINGLE_DATE = new RegExp(`^${DATE}$`);
 const DATE_RANGE = new RegExp(`^(?:od )?${DATE} (?:do )?${DATE}$`);
-
-const ADDRESS_START = /,? (?:(?:ul|al|pl)\.|\d\d-\d{3} )/i;
-const TOWN_AFTER_POSTCODE =
-  /\b\d\d-\d{3} (\p{L}[\p{L} -]*?)(?:$|,| (?:ul|al|pl)\.)/iu;
+const DATES_IN_TEXT = new RegExp(String.raw`\b${DATE}\b`, 'g');
 
 export function parseStatus(text: string): InsurerStatus | null {
   return STATUS_MATCHERS.find(({ isMatch }) => isMatch(text))?.status ?? null;
@@ -97,10 +94,7 @@ export function parseDateRange(
   return start && end ? { start, end } : null;
 }
 
-export function parseTownFromAddress(text: string): string | null {
-  return TOWN_AFTER_POSTCODE.exec(text)?.[1]?.trim() ?? null;
-}
-
-export function parseNameBeforeAddress(text: string): string | null {
-  return text.split(ADDRESS_START)[0] || null;
+export function findDates(text: string): CalendarDate[] {
+  const matches: string[] = normalizeWords(text).match(DATES_IN_TEXT) ?? [];
+  return matches.flatMap(match => parseDate(match) ?? []);
 }

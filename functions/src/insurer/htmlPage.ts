@@ -4,12 +4,17 @@ import { adapter } from 'parse5-htmlparser2-tree-adapter';
 import { SourceChangedError } from './insurerErrors';
 
 const MAX_NESTING_DEPTH = 256;
+const MAX_ELEMENT_COUNT = 20000;
 const MAX_MISPLACED_ELEMENT_COUNT = 1000;
 const IGNORED_TAGS =
   /^(head|script|style|template|noscript|iframe|svg|select|textarea|nav|aside|footer|del|s|sup)$/;
 const INLINE_TAGS =
   /^(a|abbr|b|big|code|em|font|i|img|label|mark|nobr|output|small|span|strong|time|u|wbr)$/;
 const HIDDEN_STYLE = /display\s*:\s*none|visibility\s*:\s*hidden/i;
+const VALUE_INPUT_TYPES = /^(text|number|date)$/i;
+
+/** Follows a number that ends a text node, so that digits of the next element cannot extend it. */
+export const NUMBER_TERMINATOR = '\t';
 
 /** An element or text node, reduced to its visible content. */
 export interface ContentNode {
@@ -18,6 +23,7 @@ export interface ContentNode {
   /** Includes descendants. A line break marks each block boundary. */
   text: string;
   children: ContentNode[];
+  hasRowSpan?: boolean;
 }
 
 export interface HtmlPage {
@@ -25,12 +31,31 @@ export interface HtmlPage {
   content: ContentNode;
 }
 
-/** Enforces the limits during parsing, because its time is quadratic in both quantities. */
+/** Enforces the limits during parsing, because they bound its time and memory. */
 function createLimitedAdapter(): typeof adapter {
   let depth = 0;
   let misplacedElementCount = 0;
+  let elementCount = 0;
+
+  function countElement(): void {
+    elementCount += 1;
+    if (elementCount > MAX_ELEMENT_COUNT) {
+      throw new SourceChangedError(
+        `HTML parsing: element and comment count exceeds ${MAX_ELEMENT_COUNT}`,
+      );
+    }
+  }
+
   return {
     ...adapter,
+    createElement: (tagName, namespace, attributes) => {
+      countElement();
+      return adapter.createElement(tagName, namespace, attributes);
+    },
+    createCommentNode: data => {
+      countElement();
+      return adapter.createCommentNode(data);
+    },
     onItemPush: () => {
       depth += 1;
       if (depth > MAX_NESTING_DEPTH) {
@@ -75,14 +100,26 @@ function createElementNode(
     : { kind: 'block', tagName, text: `\n${text}\n`, children };
 }
 
+function createTextNode(data: string): ContentNode {
+  const text = data
+    .replace(/\s+/g, ' ')
+    .replace(/(?<=\d)(?= ?$)/, NUMBER_TERMINATOR);
+  return { kind: 'text', tagName: '', text, children: [] };
+}
+
 function extractContent(node: AnyNode): ContentNode[] {
   if (isText(node)) {
-    const text = node.data.replace(/\s+/g, ' ');
-    return [{ kind: 'text', tagName: '', text, children: [] }];
+    return [createTextNode(node.data)];
   }
-  return isTag(node) && !isIgnored(node)
-    ? [createElementNode(node.name, node.children)]
-    : [];
+  if (!isTag(node) || isIgnored(node)) {
+    return [];
+  }
+  const { type = 'text', value, rowspan } = node.attribs;
+  if (node.name === 'input' && value && VALUE_INPUT_TYPES.test(type)) {
+    return [{ ...createTextNode(value), kind: 'inline', tagName: 'input' }];
+  }
+  const hasRowSpan = Number(rowspan) > 1;
+  return [{ ...createElementNode(node.name, node.children), hasRowSpan }];
 }
 
 /** Decodes `body` by its byte order mark, `contentType` or `<meta>` tag, and otherwise as UTF-8. */

@@ -68,3 +68,11 @@ export function getInputLabels($: CheerioAPI): Map<Element, string> {
     }),
   );
 }
+
+/** Returns the `aria-describedby` text of `input`. It is not a label: it may mention other inputs. */
+export function getInputDescription($: CheerioAPI, input: Element): string {
+  const ids = new Set(input.attribs['aria-describedby']?.split(/\s+/));
+  return $('[id]')
+    .filter((_index, { attribs }) => ids.has(attribs.id ?? ''))
+    .text();
+}

@@ -44,6 +44,7 @@ export const RESULT_LABELS = {
   facilityName: [
     'sanatorium',
     'nazwa sanatorium',
+    'nazwa zakładu',
     'zakład lecznictwa uzdrowiskowego',
     'świadczeniodawca',
     'miejsce leczenia',
@@ -54,19 +55,23 @@ export const RESULT_LABELS = {
     'adres zakładu',
     'adres świadczeniodawcy',
   ],
+  /** The facility's address only when it directly follows the facility's name. */
+  unqualifiedAddress: ['adres'],
   stayStart: [
     'data rozpoczęcia',
     'data rozpoczęcia leczenia',
+    'planowana data rozpoczęcia',
     'początek turnusu',
     'termin od',
   ],
   stayEnd: [
     'data zakończenia',
     'data zakończenia leczenia',
+    'planowana data zakończenia',
     'koniec turnusu',
     'termin do',
   ],
-  stayRange: ['termin leczenia', 'termin pobytu', 'termin turnusu'],
+  stayRange: ['termin', 'termin leczenia', 'termin pobytu', 'termin turnusu'],
 };
 export type ResultField = keyof typeof RESULT_LABELS;
 
@@ -114,10 +119,14 @@ export const REFERRAL_TYPE_PHRASES = {
   outpatient: ['ambulatoryjne', 'ambulatoryjny'],
 };
 
+/** A value without digits that starts with one of these is empty. */
 export const EMPTY_VALUE_PHRASES = [
   'brak',
-  'brak danych',
   'nie dotyczy',
+  'nie przydzielono',
+  'nie ustalono',
+  'nie wyznaczono',
+  'do ustalenia',
   'do uzgodnienia',
 ];
 export const MAINTENANCE_PHRASES = [

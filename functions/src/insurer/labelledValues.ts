@@ -1,5 +1,6 @@
+import { parseStatus } from './fieldParsers';
 import type { ContentNode } from './htmlPage';
-import { FORM_LABELS, RESULT_LABELS, type ResultField } from './insurerSite';
+import { FORM_LABELS, RESULT_LABELS } from './insurerSite';
 import { containsPhrase, normalizeWords } from './phrases';
 
 const MAX_LABEL_LENGTH = 120;
@@ -80,13 +81,40 @@ function isSection({ tagName, text }: ContentNode): boolean {
   return text.length > MAX_VALUE_LENGTH || text.split(/[\n:]/).some(isLabel);
 }
 
+function isLabelNode({ tagName, text, hasRowSpan }: ContentNode): boolean {
+  // A cell that spans rows heads a history or a group of fields, not one value.
+  return LABEL_TAGS.test(tagName) && !hasRowSpan && isLabel(text);
+}
+
+/** Returns the siblings that continue the value `siblings[valueIndex]`: further `dd`s, or the steps of a stepper. */
+function findContinuationNodes(
+  siblings: ContentNode[],
+  valueIndex: number,
+): ContentNode[] {
+  const { tagName = '', text = '' } = siblings[valueIndex] ?? {};
+  const isStatus = parseStatus(text) !== null;
+  let lastIndex = valueIndex;
+  for (let index = valueIndex + 1; ; index += 1) {
+    const node = siblings[index];
+    if (node?.kind === 'text') {
+      continue;
+    }
+    if (node?.tagName !== tagName || isLabel(node.text)) {
+      return siblings.slice(valueIndex + 1, lastIndex + 1);
+    }
+    if (tagName === 'dd' || (isStatus && parseStatus(node.text) !== null)) {
+      lastIndex = index;
+    }
+  }
+}
+
 /** Returns the siblings that hold the value of `siblings[labelIndex]`, or none if that is not a label. */
 function findValueNodes(
   siblings: ContentNode[],
   labelIndex: number,
 ): ContentNode[] {
   const label = siblings[labelIndex];
-  if (!label || !LABEL_TAGS.test(label.tagName) || !isLabel(label.text)) {
+  if (!label || !isLabelNode(label)) {
     return [];
   }
   const valueNodes: ContentNode[] = [];
@@ -105,7 +133,9 @@ function findValueNodes(
     }
     if (node.kind === 'block' || !endsWithColon(label)) {
       // Without a colon, bare text after the label continues a sentence.
-      return node.kind === 'text' || isSection(node) ? [] : valueNodes;
+      return node.kind === 'text' || isSection(node)
+        ? []
+        : [...valueNodes, ...findContinuationNodes(siblings, index)];
     }
     hasContent = true;
   }
@@ -164,14 +194,4 @@ export function extractLabelledValues(content: ContentNode): LabelledValue[] {
     label: normalizeWords(label),
     value,
   }));
-}
-
-export function getFieldValues(
-  pairs: LabelledValue[],
-  field: ResultField,
-): string[] {
-  const labels = RESULT_LABELS[field].map(normalizeWords);
-  return pairs
-    .filter(({ label }) => labels.includes(label))
-    .map(({ value }) => value);
 }

@@ -1,69 +1,33 @@
-import type { InsurerRecord } from '../../../domain/referral';
-import { normalizeLine } from '../../../domain/text';
+import type { InsurerRecord, InsurerStatus } from '../../../domain/referral';
+import { hasLabelAsFacilityValue, readFacility } from './facilityFields';
 import {
+  findDates,
   parseBranchCode,
   parseDate,
   parseDateRange,
-  parseNameBeforeAddress,
   parseQueuePosition,
   parseReferralType,
   parseStatus,
-  parseTownFromAddress,
 } from './fieldParsers';
 import type { HtmlPage } from './htmlPage';
 import { ReferralNotFoundError, SourceChangedError } from './insurerErrors';
-import {
-  EMPTY_VALUE_PHRASES,
-  NOT_FOUND_PHRASES,
-  type ResultField,
-} from './insurerSite';
-import {
-  extractLabelledValues,
-  getFieldValues,
-  type LabelledValue,
-} from './labelledValues';
-import { createStatementMatcher, normalizeWords } from './phrases';
+import { NOT_FOUND_PHRASES, type ResultField } from './insurerSite';
+import { extractLabelledValues, type LabelledValue } from './labelledValues';
+import { createStatementMatcher } from './phrases';
+import { createFieldError, hasLabel, readField } from './resultFields';
 import { createUnreadablePageError } from './unreadablePage';
 
 export interface InsurerLogger {
   warn(message: string, fields?: Record<string, unknown>): void;
 }
 
-const EMPTY_VALUES = EMPTY_VALUE_PHRASES.map(normalizeWords);
+// With any other status, the same labels describe something else, such as the issuing clinic.
+const STATUSES_WITH_STAY: InsurerStatus[] = [
+  'assigned',
+  'returned',
+  'completed',
+];
 const isNotFoundStatement = createStatementMatcher(NOT_FOUND_PHRASES);
-
-function createFieldError(field: ResultField, problem: string): Error {
-  return new SourceChangedError(`result page: label=${field} ${problem}`);
-}
-
-function hasLabel(pairs: LabelledValue[], field: ResultField): boolean {
-  return getFieldValues(pairs, field).length > 0;
-}
-
-/** Returns the distinct non-empty values of `field`. */
-function getTexts(pairs: LabelledValue[], field: ResultField): string[] {
-  const texts = new Set(getFieldValues(pairs, field).map(normalizeLine));
-  return [...texts].filter(
-    text =>
-      !/^\p{Pd}*$/u.test(text) && !EMPTY_VALUES.includes(normalizeWords(text)),
-  );
-}
-
-/** Returns null for an empty field. Throws unless all its occurrences parse to the same value. */
-function readField<Value>(
-  pairs: LabelledValue[],
-  field: ResultField,
-  parse: (text: string) => Value | null,
-): Value | null {
-  const values = getTexts(pairs, field).map(parse);
-  if (values.includes(null)) {
-    throw createFieldError(field, 'has an unrecognised value');
-  }
-  if (new Set(values.map(value => JSON.stringify(value))).size > 1) {
-    throw createFieldError(field, 'has conflicting values');
-  }
-  return values[0] ?? null;
-}
 
 /** Like `readField`, but logs an unreadable value and returns null. */
 function readOptionalField<Value>(
@@ -80,26 +44,9 @@ function readOptionalField<Value>(
   }
 }
 
-function readFacility(
-  pairs: LabelledValue[],
-): Pick<InsurerRecord, 'facilityName' | 'facilityTown'> {
-  if (hasLabel(pairs, 'facilityTown')) {
-    return {
-      facilityName: readField(pairs, 'facilityName', String),
-      facilityTown: readField(pairs, 'facilityTown', String),
-    };
-  }
-  const address =
-    readField(pairs, 'facilityAddress', String) ??
-    readField(pairs, 'facilityName', String);
-  return {
-    facilityName: readField(pairs, 'facilityName', parseNameBeforeAddress),
-    facilityTown: parseTownFromAddress(address ?? ''),
-  };
-}
-
 function readStay(
   pairs: LabelledValue[],
+  pageText: string,
 ): Pick<InsurerRecord, 'stayStart' | 'stayEnd'> {
   const range = readField(pairs, 'stayRange', parseDateRange);
   const stayStart =
@@ -110,6 +57,15 @@ function readStay(
   }
   if (stayStart && stayEnd && stayEnd < stayStart) {
     throw createFieldError('stayEnd', 'is before stayStart');
+  }
+  // A page may give only the start, but a later date suggests an end under an unknown label.
+  if (
+    stayStart &&
+    !stayEnd &&
+    !hasLabel(pairs, 'stayEnd') &&
+    findDates(pageText).some(date => date > stayStart)
+  ) {
+    throw createFieldError('stayEnd', 'is missing');
   }
   return { stayStart, stayEnd };
 }
@@ -126,7 +82,8 @@ function getRequiredFields(
     return [];
   }
   // An outpatient agrees the dates with the facility.
-  return record.referralType === 'outpatient' || hasLabel(pairs, 'stayRange')
+  const isUndated = record.referralType === 'outpatient' && !record.stayEnd;
+  return isUndated || hasLabel(pairs, 'stayRange')
     ? ['facilityName']
     : ['facilityName', 'stayStart'];
 }
@@ -145,7 +102,7 @@ export function parseResultPage(
   formPage?: HtmlPage,
 ): InsurerRecord {
   const pairs = extractLabelledValues(page.content).filter(
-    ({ value }) => !isNotFoundStatement(value),
+    pair => !isNotFoundStatement(pair.value) && !hasLabelAsFacilityValue(pair),
   );
   const status = readField(pairs, 'status', parseStatus);
   const queuePosition = readField(pairs, 'queuePosition', parseQueuePosition);
@@ -165,6 +122,7 @@ export function parseResultPage(
     );
   }
 
+  const stayPairs = STATUSES_WITH_STAY.includes(status) ? pairs : [];
   const record: InsurerRecord = {
     status,
     queuePosition,
@@ -175,14 +133,18 @@ export function parseResultPage(
       logger,
     ),
     branchCode: readOptionalField(pairs, 'branch', parseBranchCode, logger),
-    ...readFacility(pairs),
-    ...readStay(pairs),
+    ...readFacility(stayPairs, page.content.text),
+    ...readStay(stayPairs, page.content.text),
   };
   const missingField = getRequiredFields(pairs, record).find(
     field => !hasLabel(pairs, field),
   );
   if (missingField) {
     throw createFieldError(missingField, 'is missing');
+  }
+  if (record.facilityName !== null && record.facilityTown === null) {
+    // Without a town, facilities of the same name share one facilityId.
+    logger.warn('Insurer result has a facility without a town');
   }
   return record;
 }

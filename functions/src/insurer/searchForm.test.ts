@@ -67,6 +67,13 @@ it.each([
   },
 );
 
+it('formats the birth date by a hint in aria-describedby', () => {
+  const html = `<form method="post">${NUMBER_INPUT}Data urodzenia <input name="d" aria-describedby="e h">
+    <small id="h">Format DD-MM-RRRR. Podaj też numer skierowania.</small></form>`;
+
+  expect(fillForm(html).body).toBe('n=12-345&d=14-03-1954');
+});
+
 it('resolves the action of a GET form against the base element', () => {
   expect(
     fillForm(`<base href="/v2/"><form action="wynik">${INPUTS}</form>`),

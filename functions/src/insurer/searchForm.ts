@@ -6,7 +6,7 @@ import {
   type CalendarDate,
 } from '../../../domain/calendarDate';
 import type { HtmlPage } from './htmlPage';
-import { getInputLabels } from './inputLabels';
+import { getInputDescription, getInputLabels } from './inputLabels';
 import { SourceChangedError } from './insurerErrors';
 import type { PageRequest } from './insurerSession';
 import { BIRTH_DATE_FORMAT, FORM_LABELS } from './insurerSite';
@@ -99,12 +99,14 @@ function findSearchForm(
   return searchForm;
 }
 
-function getDateFormat(dateInput: Element, label = ''): string {
+function getDateFormat($: CheerioAPI, dateInput: Element, label = ''): string {
   if (dateInput.attribs.type?.toLowerCase() === 'date') {
     return CALENDAR_DATE_FORMAT;
   }
   // Polish format hints write the year as RRRR.
-  const hint = label.toUpperCase().replaceAll('RRRR', 'YYYY');
+  const hint = `${label} ${getInputDescription($, dateInput)}`
+    .toUpperCase()
+    .replaceAll('RRRR', 'YYYY');
   return DATE_PLACEHOLDER.exec(hint)?.[0] ?? BIRTH_DATE_FORMAT;
 }
 
@@ -146,7 +148,11 @@ export function createSearchRequest(
   }
 
   const fields = getDefaultFields($, form);
-  const dateFormat = getDateFormat(form.dateInput, labels.get(form.dateInput));
+  const dateFormat = getDateFormat(
+    $,
+    form.dateInput,
+    labels.get(form.dateInput),
+  );
   fields.set(form.numberInput.attribs.name ?? '', query.referralNumber);
   fields.set(
     form.dateInput.attribs.name ?? '',
