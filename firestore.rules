@@ -61,7 +61,7 @@ service cloud.firestore {
     }
 
     match /facilities/{facilityId} {
-      allow read: if isSignedIn();
+      allow get: if isSignedIn();
     }
 
     match /reviews/{reviewId} {

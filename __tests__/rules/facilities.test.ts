@@ -1,5 +1,12 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
-import { addDoc, deleteDoc, doc, getDoc, updateDoc } from 'firebase/firestore';
+import {
+  addDoc,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  updateDoc,
+} from 'firebase/firestore';
 import { seedNewDocument, seedUser } from './support/fixtures';
 import {
   getFirestoreForUser,
@@ -24,6 +31,12 @@ it('denies a get by a signed-out client', async () => {
   const { path } = await seedFacility();
 
   await assertFails(getDoc(doc(getSignedOutFirestore(), path)));
+});
+
+it('denies listing facilities', async () => {
+  const { parent } = await seedFacility();
+
+  await assertFails(getDocs(parent));
 });
 
 it('denies creating a facility', async () => {
