@@ -68,6 +68,45 @@ it.each([
   expect(await readCollection('users')).toMatchObject([{ facilityIds }]);
 });
 
+describe('a completed result', () => {
+  const COMPLETED_RECORD = {
+    ...QUEUED_RECORD,
+    status: 'completed',
+    queuePosition: null,
+  };
+
+  it.each([null, 'Sanatorium „Łączka”'])(
+    'with only facilityName=%s keeps the stay and the access',
+    async facilityName => {
+      const referral = await addMember();
+
+      await recheckReferral(referral, { ...COMPLETED_RECORD, facilityName });
+
+      expect(await readDocument(`referrals/${referral.id}`)).toMatchObject({
+        ...ASSIGNED_RECORD,
+        status: 'completed',
+      });
+      expect(await readCollection(MEMBERS_PATH)).toHaveLength(1);
+      await expect(createReview(referral)).resolves.toEqual(expect.any(String));
+    },
+  );
+
+  it('with another facility inherits nothing from the previous stay', async () => {
+    const referral = await addMember();
+
+    await recheckReferral(referral, {
+      ...COMPLETED_RECORD,
+      facilityName: 'Mewa',
+    });
+
+    expect(await readDocument(`referrals/${referral.id}`)).toMatchObject({
+      facilityId: 'mewa',
+      stayStart: null,
+      stayEnd: null,
+    });
+  });
+});
+
 it('moves writableUntil when stayEnd changes', async () => {
   const referral = await addMember();
 

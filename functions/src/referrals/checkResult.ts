@@ -93,6 +93,29 @@ function isReadingDue(
   );
 }
 
+/** A completed result may omit the stay, on which the chat and the right to review depend. */
+function fillOmittedStay(
+  record: InsurerRecord,
+  previous: ReferralDocument,
+): InsurerRecord {
+  if (record.status !== 'completed' || previous.status === 'returned') {
+    return record;
+  }
+  const facilityName = record.facilityName ?? previous.facilityName;
+  const facilityTown = record.facilityTown ?? previous.facilityTown;
+  if (
+    facilityName === null ||
+    createFacilityId(facilityName, facilityTown) !== previous.facilityId
+  ) {
+    return record;
+  }
+  const stayStart = record.stayStart ?? previous.stayStart;
+  const stayEnd =
+    record.stayEnd ??
+    (stayStart === previous.stayStart ? previous.stayEnd : null);
+  return { ...record, facilityName, facilityTown, stayStart, stayEnd };
+}
+
 /** Applies a successful lookup. Refuses when the referral or the account was deleted during it. */
 export function storeCheckSuccess(
   { firestore, clock }: Dependencies,
@@ -113,7 +136,10 @@ export function storeCheckSuccess(
     );
     const referral = {
       ...previous,
-      ...createCheckedFields(record, new Date(checkedAtMs)),
+      ...createCheckedFields(
+        fillOmittedStay(record, previous),
+        new Date(checkedAtMs),
+      ),
     };
 
     if (hasAccessChanged(previous, referral)) {
