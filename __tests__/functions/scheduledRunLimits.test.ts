@@ -1,3 +1,4 @@
+import { createFunctions } from '../../functions/src/createFunctions';
 import {
   createUser,
   registerReferral,
@@ -160,5 +161,44 @@ it.each([
       checked: 3,
       isInsurerDown: false,
     });
+  },
+);
+
+describe('repeated errors', () => {
+  const FAILING_FIELDS = {
+    lastError: 'not responding',
+    nextCheckAt: new Date(START_TIME),
+  };
+
+  it('stop the run after 50, and the next run reaches the other referrals', async () => {
+    await seedDueReferrals(60, 'serverError', FAILING_FIELDS);
+    await seedDueReferrals(3, QUEUED_RECORD);
+
+    const firstRun = await runScheduledChecks({ concurrency: 1 });
+    advanceTime(30 * MINUTE_MS);
+    const secondRun = await runScheduledChecks({ concurrency: 1 });
+
+    expect(firstRun.isInsurerDown).toBe(true);
+    expect(firstRun.failed).toBeGreaterThanOrEqual(50);
+    expect(firstRun.failed).toBeLessThan(55);
+    expect(secondRun).toMatchObject({ checked: 3, isInsurerDown: false });
+  });
+
+  it('postpone no claimed referral without a lookup', async () => {
+    await seedDueReferrals(90, 'serverError', FAILING_FIELDS);
+
+    expect(await runScheduledChecks()).toMatchObject({
+      skipped: 0,
+      isInsurerDown: true,
+    });
+  });
+});
+
+it.each(['addReferral', 'checkReferral', 'checkDueReferrals'])(
+  'deploys %s with 512 MiB',
+  name => {
+    expect(createFunctions(backend)[name].__endpoint.availableMemoryMb).toBe(
+      512,
+    );
   },
 );

@@ -1,5 +1,9 @@
 import { onDocumentUpdated } from 'firebase-functions/firestore';
-import { onCall, type CallableFunction } from 'firebase-functions/https';
+import {
+  onCall,
+  type CallableFunction,
+  type CallableOptions,
+} from 'firebase-functions/https';
 import {
   onSchedule,
   type ScheduleFunction,
@@ -30,8 +34,10 @@ import {
 import { WARSAW_TIME_ZONE } from './warsawTime';
 
 const CALLABLE_TIMEOUT_SECONDS = 60;
-const DELETION_TIMEOUT_SECONDS = 540;
 const SCHEDULED_TIMEOUT_SECONDS = 1800;
+const DELETION_OPTIONS = { timeoutSeconds: 540 };
+// Simultaneous lookups each hold a parsed page, which can exceed the default 256 MiB.
+const LOOKUP_OPTIONS = { memory: '512MiB' } as const;
 const MESSAGE_PATH = 'chatRooms/{roomId}/messages/{messageId}';
 
 type Callable = CallableFunction<unknown, Promise<object | null>>;
@@ -54,10 +60,14 @@ export function createFunctions(
 ): CloudFunctions {
   function createCallable(
     handler: CallableHandler,
-    timeoutSeconds = CALLABLE_TIMEOUT_SECONDS,
+    options: CallableOptions<unknown> = {},
   ): Callable {
     return onCall(
-      { region: FUNCTIONS_REGION, timeoutSeconds },
+      {
+        region: FUNCTIONS_REGION,
+        timeoutSeconds: CALLABLE_TIMEOUT_SECONDS,
+        ...options,
+      },
       async ({ auth, data }) => {
         if (auth === undefined) {
           throw new RefusalError('accountNotFound');
@@ -69,22 +79,23 @@ export function createFunctions(
 
   return {
     createAccount: createCallable(createAccount),
-    addReferral: createCallable(addReferral),
-    checkReferral: createCallable(checkReferral),
-    deleteReferral: createCallable(deleteReferral, DELETION_TIMEOUT_SECONDS),
+    addReferral: createCallable(addReferral, LOOKUP_OPTIONS),
+    checkReferral: createCallable(checkReferral, LOOKUP_OPTIONS),
+    deleteReferral: createCallable(deleteReferral, DELETION_OPTIONS),
     joinRoom: createCallable(joinRoom),
     createReview: createCallable(createReview),
     updateReview: createCallable(updateReview),
     deleteReview: createCallable(deleteReview),
     reportContent: createCallable(reportContent),
     reportCrash: createCallable(reportCrash),
-    deleteAllData: createCallable(deleteAllData, DELETION_TIMEOUT_SECONDS),
+    deleteAllData: createCallable(deleteAllData, DELETION_OPTIONS),
     checkDueReferrals: onSchedule(
       {
         region: FUNCTIONS_REGION,
         schedule: CHECK_SCHEDULE,
         timeZone: WARSAW_TIME_ZONE,
         timeoutSeconds: SCHEDULED_TIMEOUT_SECONDS,
+        ...LOOKUP_OPTIONS,
       },
       () => checkDueReferrals(dependencies, scheduledRunOptions),
     ),

@@ -106,7 +106,8 @@ export async function checkDueReferrals(
     claimScheduledCheck(dependencies, snapshot.data().ownerId, snapshot.ref),
   );
   const lookups = runStage(claims, stageOptions, async claim => {
-    if (circuitBreaker.isOpen()) {
+    // After repeated errors a claim is still looked up: skipped, it would follow the same failures in every retry.
+    if (circuitBreaker.isNewOutage()) {
       return 'skipped';
     }
     const result = await runLookup(dependencies, claim.referral);
