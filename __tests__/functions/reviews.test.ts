@@ -157,6 +157,30 @@ describe('updateReview', () => {
     },
   );
 
+  it.each([
+    [
+      'Sanatorium „Łączka”',
+      { stayMonth: '2026-06', isWrittenBeforeStay: true },
+    ],
+    ['Mewa', { stayMonth: '2026-04', isWrittenBeforeStay: false }],
+  ])(
+    'after the stay moves to June at %s sets %j',
+    async (facilityName, expectedFields) => {
+      const review = await addReviewedReferral();
+      await recheckReferral(review.referral, {
+        ...ASSIGNED_RECORD,
+        facilityName,
+        stayStart: '2026-06-01',
+        stayEnd: '2026-06-22',
+      });
+      setTime('2026-05-01T09:00:00Z');
+
+      await updateReview(review);
+
+      expect(await readDocument(review.path)).toMatchObject(expectedFields);
+    },
+  );
+
   it('keeps a hidden review hidden', async () => {
     const review = await addReviewedReferral();
     await updateDocument(review.path, { hidden: true });

@@ -6,7 +6,7 @@ import { getCollection } from '../collections';
 import type { Dependencies } from '../dependencies';
 import { readOwnReferral } from '../referrals/ownReferral';
 import { parseRequest, RefusalError } from '../refusals';
-import { getReviewKeyRef, isBeforeStay } from './reviewKeys';
+import { createStayFields, getReviewKeyRef } from './reviewKeys';
 
 export async function createReview(
   { firestore, clock }: Dependencies,
@@ -49,8 +49,7 @@ export async function createReview(
       userId,
       facilityId,
       facilityName,
-      stayMonth: stayStart?.slice(0, 'YYYY-MM'.length) ?? null,
-      isWrittenBeforeStay: isBeforeStay(stayStart, now),
+      ...createStayFields(stayStart, now),
       hidden: isReplacingHiddenReview,
       createdAt: Timestamp.fromDate(now),
       updatedAt: Timestamp.fromDate(now),

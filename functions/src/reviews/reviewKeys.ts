@@ -6,7 +6,7 @@ import type {
 import type { CalendarDate } from '../../../domain/calendarDate';
 import { getReferralNumberKey } from '../../../domain/referralNumber';
 import { createHashedId, getCollection, type Reference } from '../collections';
-import type { ReviewKeyDocument } from '../documents';
+import type { ReviewDocument, ReviewKeyDocument } from '../documents';
 import { getWarsawDate } from '../warsawTime';
 
 /** The key depends on the number, not the referral id, so it holds across accounts and re-adding. */
@@ -38,4 +38,14 @@ export function isBeforeStay(
   now: Date,
 ): boolean {
   return stayStart !== null && getWarsawDate(now) < stayStart;
+}
+
+export function createStayFields(
+  stayStart: CalendarDate | null,
+  now: Date,
+): Pick<ReviewDocument, 'stayMonth' | 'isWrittenBeforeStay'> {
+  return {
+    stayMonth: stayStart?.slice(0, 'YYYY-MM'.length) ?? null,
+    isWrittenBeforeStay: isBeforeStay(stayStart, now),
+  };
 }

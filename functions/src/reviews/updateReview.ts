@@ -4,7 +4,7 @@ import { assertNotBanned, readWithActiveUser } from '../account/activeUser';
 import { getCollection } from '../collections';
 import type { Dependencies } from '../dependencies';
 import { parseRequest, RefusalError } from '../refusals';
-import { findReviewKey, isBeforeStay } from './reviewKeys';
+import { createStayFields, findReviewKey } from './reviewKeys';
 
 export async function updateReview(
   { firestore, clock }: Dependencies,
@@ -29,11 +29,23 @@ export async function updateReview(
     assertNotBanned(user);
 
     const key = await findReviewKey(firestore, transaction, reviewId);
+    const referralRef = getCollection(firestore, 'referrals').doc(
+      review.referralId,
+    );
+    const referral = (await transaction.get(referralRef)).data();
+    const currentStayStart =
+      referral?.facilityId === review.facilityId ? referral.stayStart : null;
+    // The key holds the last known date for when the referral is deleted or reassigned.
+    const stayStart = currentStayStart ?? key?.data().stayStart ?? null;
+    if (key !== undefined) {
+      transaction.update(key.ref, { stayStart });
+    }
+
     const now = clock.getNow();
     transaction.update(reviewRef, {
       rating,
       body,
-      isWrittenBeforeStay: isBeforeStay(key?.data().stayStart ?? null, now),
+      ...createStayFields(stayStart, now),
       updatedAt: Timestamp.fromDate(now),
     });
   });
