@@ -2,6 +2,8 @@
 const http = require('node:http');
 const NodeXMLHttpRequest = require('xhr2');
 require('./loopbackFetch');
+// The emulators respond at any time, so updates cannot be wrapped in act(), which the automatic setup demands.
+require('@testing-library/react-native/dont-cleanup-after-each');
 
 const LONG_TIMEOUT_MS = 30000;
 

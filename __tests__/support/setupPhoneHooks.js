@@ -7,10 +7,7 @@ configure({ asyncUtilTimeout: 20000 });
 // The SDK logs each refused write and lost connection, which the tests provoke.
 setLogLevel('silent');
 
-beforeEach(() => {
-  // The emulators respond at any time, so their state updates cannot be wrapped in act().
-  global.IS_REACT_ACT_ENVIRONMENT = false;
-});
+global.IS_REACT_ACT_ENVIRONMENT = false;
 
 afterEach(async () => {
   cleanup();

@@ -19,6 +19,7 @@ function createRules(containerSelector: string, maxScale: number): string[] {
   );
   const inputRule = `${containerSelector} :is(input, textarea) {
     font-size: ${typography.body.fontSize * maxScale}px !important;
+    line-height: 1.5 !important;
   }`;
   return [...textRules, inputRule];
 }

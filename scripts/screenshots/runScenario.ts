@@ -9,7 +9,7 @@ export const OUTPUT_DIRECTORY = 'screenshots';
 
 // Lists measure and place their items over several frames, with no signal when they finish.
 const LAYOUT_DELAY_MS = 400;
-const MAX_OVERFLOW_HEIGHT = 4000;
+const MAX_OVERFLOW_HEIGHT = 8000;
 
 const OVERFLOW_HEIGHT_EXPRESSION = `Math.max(0, ...[...document.querySelectorAll('div')]
   .filter(element => getComputedStyle(element).overflowY === 'auto')
@@ -37,6 +37,7 @@ export async function runScenario(
     await page.waitForTimeout(LAYOUT_DELAY_MS);
     await page.screenshot({
       path: `${OUTPUT_DIRECTORY}/${variant.name}/${name}.png`,
+      style: '.toast { display: none; }',
     });
   }
 

@@ -15,6 +15,8 @@ export interface Formatter {
   formatShortMonth(date: CalendarDate): string;
   /** 9 Feb – 2 Mar 2027 */
   formatDateRange(startDate: CalendarDate, endDate: CalendarDate): string;
+  /** Like `formatDateRange`, but with full month names in Polish: 9 lutego – 2 marca 2027 */
+  formatStayRange(startDate: CalendarDate, endDate: CalendarDate): string;
   /** 06:10, in the device's time zone. */
   formatTime(instant: Date | string): string;
   /** Uses the language's decimal separator and no thousands separator. */
@@ -26,20 +28,34 @@ export function createFormatter(language: string): Formatter {
     return moment(date).locale(language).format(pattern);
   }
 
+  function formatRange(
+    startDate: CalendarDate,
+    endDate: CalendarDate,
+    dayPattern: string,
+  ): string {
+    const fullPattern = `${dayPattern} YYYY`;
+    const isSameYear = moment(startDate).isSame(endDate, 'year');
+    const startText = formatDate(
+      startDate,
+      isSameYear ? dayPattern : fullPattern,
+    );
+    return `${startText} – ${formatDate(endDate, fullPattern)}`;
+  }
+
   return {
     formatLongDate: date => formatDate(date, 'D MMMM YYYY'),
     formatShortDate: date => formatDate(date, 'D MMM YYYY'),
     formatDayAndMonth: date => formatDate(date, 'D MMM'),
     formatMonth: date => formatDate(date, 'MMMM YYYY'),
     formatShortMonth: date => formatDate(date, 'MMM YYYY'),
-    formatDateRange(startDate, endDate) {
-      const isSameYear = moment(startDate).isSame(endDate, 'year');
-      const startText = formatDate(
+    formatDateRange: (startDate, endDate) =>
+      formatRange(startDate, endDate, 'D MMM'),
+    formatStayRange: (startDate, endDate) =>
+      formatRange(
         startDate,
-        isSameYear ? 'D MMM' : 'D MMM YYYY',
-      );
-      return `${startText} – ${formatDate(endDate, 'D MMM YYYY')}`;
-    },
+        endDate,
+        language === 'pl' ? 'D\u00a0MMMM' : 'D MMM',
+      ),
     formatTime: instant => formatDate(instant, 'HH:mm'),
     formatNumber: (value, options) =>
       value.toLocaleString(language, { useGrouping: false, ...options }),

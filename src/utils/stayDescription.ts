@@ -19,7 +19,7 @@ export function describeStayDates(
   formatter: Formatter,
 ): string | null {
   if (stayStart !== null && stayEnd !== null) {
-    return formatter.formatDateRange(stayStart, stayEnd);
+    return formatter.formatStayRange(stayStart, stayEnd);
   }
   if (stayStart !== null) {
     return t('stay.fromDate', { date: formatter.formatShortDate(stayStart) });

@@ -6,14 +6,17 @@ import { layout } from '../../styles/layout';
 import { CONTROL_HEIGHT, radius, spacing } from '../../styles/spacing';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { LimitedScaleView } from './LimitedScaleView';
 import { Touchable } from './Touchable';
 
-type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'plain';
+type ButtonVariant =
+  'primary' | 'secondary' | 'danger' | 'secondaryDanger' | 'plain';
 
 const VARIANT_COLORS: Record<ButtonVariant, ColorPair> = {
   primary: { foreground: 'textOnDark', background: 'primary' },
   secondary: tones.brand,
   danger: { foreground: 'textOnDark', background: 'danger' },
+  secondaryDanger: tones.danger,
   plain: { foreground: 'primaryDark', background: 'transparent' },
 };
 
@@ -44,14 +47,11 @@ export function Button({
     >
       {isBusy && <ActivityIndicator color={colors[foreground]} />}
       {!isBusy && icon && <Icon icon={icon} color={foreground} />}
-      <AppText
-        variant="button"
-        color={foreground}
-        align="center"
-        style={layout.shrink}
-      >
-        {label}
-      </AppText>
+      <LimitedScaleView style={layout.shrink}>
+        <AppText variant="button" color={foreground} align="center">
+          {label}
+        </AppText>
+      </LimitedScaleView>
     </Touchable>
   );
 }

@@ -44,10 +44,11 @@ export function ConfirmDialog({
 
   return (
     <Backdrop justifyContent="center">
-      <View
+      <LimitedScaleView
         style={[styles.dialog, { marginBottom: insets.bottom + spacing.xl }]}
       >
         <ScrollView
+          persistentScrollbar
           alwaysBounceVertical={false}
           contentContainerStyle={layout.stack}
         >
@@ -56,7 +57,7 @@ export function ConfirmDialog({
           </AppText>
           <AppText color="textSecondary">{message}</AppText>
         </ScrollView>
-        <LimitedScaleView style={layout.stack}>
+        <View style={layout.stack}>
           <ErrorNotice error={error} />
           <Button
             variant="danger"
@@ -71,8 +72,8 @@ export function ConfirmDialog({
               onPress={closeOverlay}
             />
           )}
-        </LimitedScaleView>
-      </View>
+        </View>
+      </LimitedScaleView>
     </Backdrop>
   );
 }

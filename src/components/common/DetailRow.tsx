@@ -5,6 +5,7 @@ import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/spacing';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { LimitedScaleView } from './LimitedScaleView';
 
 interface DetailRowProps {
   icon: LucideIcon;
@@ -14,19 +15,22 @@ interface DetailRowProps {
 
 export function DetailRow({ icon, label, value }: DetailRowProps): ReactNode {
   return (
-    <View style={styles.row}>
+    <LimitedScaleView style={styles.row}>
       <View style={styles.icon}>
         <Icon icon={icon} color="accent" />
       </View>
       <View style={[layout.fill, layout.spreadRow]}>
         <AppText color="textSecondary">{label}</AppText>
-        <AppText variant="bodyStrong">{value}</AppText>
+        <AppText variant="bodyStrong" align="right" style={styles.value}>
+          {value}
+        </AppText>
       </View>
-    </View>
+    </LimitedScaleView>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
+  value: { flexGrow: 1 },
   icon: { paddingTop: 2 },
 });

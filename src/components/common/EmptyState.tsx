@@ -1,13 +1,16 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { colors } from '../../styles/colors';
 import { radius, spacing } from '../../styles/spacing';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { LimitedScaleView } from './LimitedScaleView';
 import { ScrollContent } from './ScrollContent';
 
 const ICON_SIZE = 56;
+const SMALL_ICON_SIZE = 36;
 
 interface EmptyStateProps {
   icon: LucideIcon;
@@ -23,11 +26,17 @@ export function EmptyState({
   message,
   action,
 }: EmptyStateProps): ReactNode {
+  const isShortScreen = useIsShortScreen();
   return (
     <ScrollContent>
-      <View style={styles.content}>
-        <View style={styles.iconCircle}>
-          <Icon icon={icon} size={ICON_SIZE} />
+      <LimitedScaleView style={styles.content}>
+        <View
+          style={[styles.iconCircle, isShortScreen && styles.smallIconCircle]}
+        >
+          <Icon
+            icon={icon}
+            size={isShortScreen ? SMALL_ICON_SIZE : ICON_SIZE}
+          />
         </View>
         <AppText role="heading" variant="title" align="center">
           {title}
@@ -36,7 +45,7 @@ export function EmptyState({
           {message}
         </AppText>
         <View style={styles.action}>{action}</View>
-      </View>
+      </LimitedScaleView>
     </ScrollContent>
   );
 }
@@ -47,7 +56,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.sm,
-    paddingBottom: spacing.xxl,
+    paddingBottom: spacing.lg,
   },
   iconCircle: {
     alignSelf: 'center',
@@ -56,6 +65,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
     backgroundColor: colors.tintDark,
   },
+  smallIconCircle: { padding: spacing.lg },
   action: {
     alignSelf: 'center',
     minWidth: 200,

@@ -3,9 +3,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../styles/colors';
 import { layout } from '../../styles/layout';
-import { iconSize, radius } from '../../styles/spacing';
+import { iconSize, radius, spacing } from '../../styles/spacing';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { LimitedScaleView } from './LimitedScaleView';
 import { Touchable } from './Touchable';
 
 interface OptionRowProps {
@@ -39,7 +40,9 @@ export function OptionRow({
           <Icon icon={Check} color="textOnDark" size={iconSize.small} />
         )}
       </View>
-      <AppText style={layout.fill}>{label}</AppText>
+      <LimitedScaleView style={styles.label}>
+        <AppText>{label}</AppText>
+      </LimitedScaleView>
     </Touchable>
   );
 }
@@ -54,6 +57,7 @@ const styles = StyleSheet.create({
     borderColor: colors.inputBorder,
     borderRadius: radius.chip,
   },
+  label: { flex: 1, paddingVertical: spacing.sm },
   radioIndicator: { borderRadius: radius.round },
   checkedIndicator: {
     borderColor: colors.primary,

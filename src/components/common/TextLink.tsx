@@ -11,17 +11,20 @@ interface TextLinkProps {
   label: string;
   onPress(): void;
   icon?: LucideIcon;
+  isDestructive?: boolean;
 }
 
-export function TextLink({ label, onPress, icon }: TextLinkProps): ReactNode {
+export function TextLink({
+  label,
+  onPress,
+  icon,
+  isDestructive = false,
+}: TextLinkProps): ReactNode {
+  const color = isDestructive ? 'danger' : 'primaryDark';
   return (
     <Touchable onPress={() => onPress()} style={styles.link}>
-      {icon && <Icon icon={icon} size={iconSize.small} />}
-      <AppText
-        variant="secondaryStrong"
-        color="primaryDark"
-        style={layout.shrink}
-      >
+      {icon && <Icon icon={icon} color={color} size={iconSize.small} />}
+      <AppText variant="secondaryStrong" color={color} style={layout.shrink}>
         {label}
       </AppText>
     </Touchable>

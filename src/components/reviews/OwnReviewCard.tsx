@@ -71,7 +71,7 @@ export function OwnReviewCard({
         )}
         <View style={styles.action}>
           <Button
-            variant="secondary"
+            variant="secondaryDanger"
             icon={Trash}
             label={t('common.delete')}
             onPress={confirmDeletion}

@@ -47,7 +47,7 @@ export function Composer({
       ) : (
         <Notice
           icon={Lock}
-          tone={isBanned ? 'danger' : 'neutral'}
+          tone={isBanned ? 'warning' : 'neutral'}
           message={restrictionMessage}
         />
       )}

@@ -36,10 +36,10 @@ export function NextStepsCard({ referral }: NextStepsCardProps): ReactNode {
   return (
     <Card>
       <View>
-        <AppText role="heading" variant="bodyStrong">
+        <AppText role="heading" variant="heading">
           {t('nextSteps.title')}
         </AppText>
-        <AppText color="textSecondary">
+        <AppText>
           {status === 'assigned' && isOutpatient
             ? t('nextSteps.assignedOutpatient')
             : t(`nextSteps.${status}`)}

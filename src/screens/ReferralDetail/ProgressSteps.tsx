@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { isInterrupted } from '../../../domain/checkPolicy';
 import type { InsurerStatus } from '../../../domain/referral';
 import { AppText } from '../../components/common/AppText';
 import { Icon } from '../../components/common/Icon';
@@ -30,7 +31,7 @@ interface StepCircleProps {
 }
 
 function StepCircle({ step, isPassed, isCurrent }: StepCircleProps): ReactNode {
-  if (step === 'rejected' || step === 'returned') {
+  if (isInterrupted(step)) {
     const { icon, tone } = STATUS_APPEARANCE[step];
     return (
       <View
@@ -65,6 +66,9 @@ export function ProgressSteps({ status }: ProgressStepsProps): ReactNode {
   const { t } = useTranslation();
   const steps = getSteps(status);
   const currentIndex = steps.indexOf(status);
+  const currentColor = isInterrupted(status)
+    ? tones[STATUS_APPEARANCE[status].tone].foreground
+    : 'primaryDark';
   const summary = t('steps.summary', {
     number: currentIndex + 1,
     total: steps.length,
@@ -98,7 +102,7 @@ export function ProgressSteps({ status }: ProgressStepsProps): ReactNode {
           </View>
           <AppText
             variant={step === status ? 'secondaryStrong' : 'secondary'}
-            color={step === status ? 'primaryDark' : 'textSecondary'}
+            color={step === status ? currentColor : 'textSecondary'}
             align="center"
             style={styles.label}
           >

@@ -8,6 +8,7 @@ import { getActivePosition } from '../../../domain/waiting';
 import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
 import { Divider } from '../../components/common/Divider';
+import { LimitedScaleView } from '../../components/common/LimitedScaleView';
 import { CheckProgress } from '../../components/referral/CheckProgress';
 import { CheckTime } from '../../components/referral/CheckTime';
 import { QueuePosition } from '../../components/referral/QueuePosition';
@@ -32,11 +33,11 @@ function Headline({ referral, readings }: HeadlineProps): ReactNode {
   }
   if (hasStay(referral) && facilityName !== null) {
     return (
-      <View>
+      <LimitedScaleView>
         <AppText
           selectable
           variant={
-            facilityName.length > MAX_TITLE_LENGTH ? 'bodyStrong' : 'title'
+            facilityName.length > MAX_TITLE_LENGTH ? 'secondaryStrong' : 'title'
           }
         >
           {facilityName}
@@ -44,7 +45,7 @@ function Headline({ referral, readings }: HeadlineProps): ReactNode {
         {facilityTown !== null && (
           <AppText color="textSecondary">{facilityTown}</AppText>
         )}
-      </View>
+      </LimitedScaleView>
     );
   }
   return (

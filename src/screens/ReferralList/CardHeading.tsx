@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { ReferralStatus } from '../../../domain/referral';
 import { AppText } from '../../components/common/AppText';
 import { Avatar } from '../../components/common/Avatar';
+import { LimitedScaleView } from '../../components/common/LimitedScaleView';
 import { CheckTime } from '../../components/referral/CheckTime';
 import { StatusChip } from '../../components/referral/StatusChip';
 import { layout } from '../../styles/layout';
@@ -19,7 +20,7 @@ export function CardHeading({
   checkedAt,
 }: CardHeadingProps): ReactNode {
   return (
-    <View style={layout.row}>
+    <LimitedScaleView style={layout.row}>
       <Avatar name={label} />
       <View style={layout.fill}>
         <View style={layout.spreadRow}>
@@ -30,6 +31,6 @@ export function CardHeading({
         </View>
         <CheckTime checkedAt={checkedAt} />
       </View>
-    </View>
+    </LimitedScaleView>
   );
 }

@@ -66,6 +66,7 @@ export function DraftCard({ draft }: DraftCardProps): ReactNode {
               }
             />
             <TextLink
+              isDestructive
               icon={Trash}
               label={t('common.delete')}
               onPress={confirmDeletion}

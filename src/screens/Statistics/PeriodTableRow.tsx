@@ -22,32 +22,22 @@ interface CellsProps {
 
 function FullCells({ row, title }: CellsProps): ReactNode {
   const { t } = useTranslation();
-  const color = row.isChecked ? 'text' : 'textSecondary';
   return (
     <View style={tableStyles.columns}>
-      <AppText color={color} style={layout.fill}>
-        {title}
-      </AppText>
-      <AppText color={color} style={tableStyles.startColumn}>
-        {row.startPosition}
-      </AppText>
-      <AppText color={color} style={tableStyles.endColumn}>
-        {row.endPosition}
-      </AppText>
-      <View style={tableStyles.advanceColumn}>
-        {row.isChecked ? (
-          <AdvanceValue advance={row.advance} variant="bodyStrong" />
-        ) : (
-          <AppText
-            variant="secondary"
-            color={color}
-            align="right"
-            style={styles.note}
-          >
-            {t('statistics.notChecked')}
-          </AppText>
-        )}
-      </View>
+      <AppText style={layout.fill}>{title}</AppText>
+      {row.isChecked ? (
+        <>
+          <AppText style={tableStyles.startColumn}>{row.startPosition}</AppText>
+          <AppText style={tableStyles.endColumn}>{row.endPosition}</AppText>
+          <View style={tableStyles.advanceColumn}>
+            <AdvanceValue advance={row.advance} variant="bodyStrong" />
+          </View>
+        </>
+      ) : (
+        <AppText variant="secondary" color="textSecondary">
+          {t('statistics.notChecked')}
+        </AppText>
+      )}
     </View>
   );
 }
@@ -110,6 +100,5 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: radius.card,
     borderBottomRightRadius: radius.card,
   },
-  note: { paddingLeft: spacing.sm },
   compactAdvance: { marginLeft: 'auto' },
 });

@@ -70,12 +70,21 @@ export function SummaryFigures({ summary }: SummaryFiguresProps): ReactNode {
         }
       />
       <Figure label={t('statistics.totalAdvance')} advance={totalAdvance} />
+      <AppText
+        variant="secondary"
+        color="textSecondary"
+        align="center"
+        style={styles.caption}
+      >
+        {t('statistics.summaryCaption')}
+      </AppText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  caption: { width: '100%', marginTop: -spacing.sm },
   figure: {
     flexGrow: 1,
     minWidth: '40%',

@@ -60,8 +60,6 @@ const styles = StyleSheet.create({
   section: { gap: spacing.sm },
   suggestions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   suggestion: {
-    flexGrow: 1,
-    justifyContent: 'center',
     maxWidth: '100%',
     paddingHorizontal: spacing.md,
     borderWidth: 1,

@@ -1,25 +1,35 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { AppText } from '../../components/common/AppText';
+import { LimitedScaleView } from '../../components/common/LimitedScaleView';
 import { Logo } from '../../components/common/Logo';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { colors } from '../../styles/colors';
+import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/spacing';
 
-const LOGO_TO_WINDOW_RATIO = 0.13;
+const LOGO_SIZE = 110;
+const SMALL_LOGO_SIZE = 48;
 const CURVE_HEIGHT = 26;
 
 export function WelcomeBanner(): ReactNode {
   const { t } = useTranslation();
-  const { height: windowHeight } = useWindowDimensions();
+  const isShortScreen = useIsShortScreen();
   return (
-    <View style={styles.banner}>
+    <LimitedScaleView style={styles.banner}>
       <View style={styles.content}>
-        <Logo size={windowHeight * LOGO_TO_WINDOW_RATIO} />
-        <AppText role="heading" variant="display" color="primaryDark">
-          {t('common.appName')}
-        </AppText>
+        <View style={isShortScreen ? layout.compactRow : styles.brand}>
+          <Logo size={isShortScreen ? SMALL_LOGO_SIZE : LOGO_SIZE} />
+          <AppText
+            role="heading"
+            variant={isShortScreen ? 'title' : 'display'}
+            color="primaryDark"
+          >
+            {t('common.appName')}
+          </AppText>
+        </View>
         <AppText align="center">{t('welcome.tagline')}</AppText>
       </View>
       <Svg
@@ -31,7 +41,7 @@ export function WelcomeBanner(): ReactNode {
       >
         <Path d="M0 10Q50 -10 100 10V11H0z" fill={colors.surface} />
       </Svg>
-    </View>
+    </LimitedScaleView>
   );
 }
 
@@ -44,6 +54,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.lg,
   },
+  brand: { alignItems: 'center' },
   // Overlaps the next view, so that pixel rounding leaves no line under the curve.
   curve: { marginBottom: -1 },
 });

@@ -74,9 +74,9 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   benefits: {
     flexGrow: 1,
-    gap: spacing.lg,
-    paddingHorizontal: spacing.xl,
-    paddingVertical: spacing.lg,
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
     backgroundColor: colors.surface,
   },
   disclaimer: {
