@@ -1,5 +1,5 @@
 /** A voivodeship branch of the insurer. */
-export interface Branch {
+interface Branch {
   code: string;
   name: string;
   typicalWaitMonths: number;

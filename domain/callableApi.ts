@@ -4,7 +4,7 @@ import type { ReferralInput } from './referralInput';
 import { reviewContentSchema } from './review';
 
 export const FUNCTIONS_REGION = 'europe-central2';
-export const MAX_REPORT_REASON_LENGTH = 200;
+const MAX_REPORT_REASON_LENGTH = 200;
 export const MAX_CRASH_FIELD_LENGTHS = {
   name: 100,
   message: 1000,

@@ -15,7 +15,7 @@ const LEGAL_FORMS = [
 const LEGAL_FORM_PATTERN = new RegExp(`\\b(${LEGAL_FORMS.join('|')})\\b`, 'g');
 const SPACED_INITIAL_PATTERN = /\b([a-z]) (?=[a-z]\b)/g;
 
-/** A polynomial hash: Hermes has no `crypto`, and the input is not user-controlled. */
+/** A polynomial hash: domain/ imports no Node modules, and the input is not user-controlled. */
 function hashText(text: string): string {
   let hash = 0n;
   for (let index = 0; index < text.length; index++) {

@@ -1,7 +1,7 @@
 import type * as z from 'zod';
 
 /** Maps a field name to the code of its first issue. The app translates it as `validation.<code>`. */
-export type FieldErrors = Record<string, string>;
+type FieldErrors = Record<string, string>;
 
 export function getFieldErrors(error: z.ZodError): FieldErrors {
   const fieldErrors: FieldErrors = {};

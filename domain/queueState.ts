@@ -1,15 +1,11 @@
-import { isFinalStatus } from './checkPolicy';
 import { hasPosition, type PositionedReading } from './positionedReadings';
 import type { Reading } from './reading';
-
-function hasLeftQueue({ status }: Reading): boolean {
-  return status === 'assigned' || isFinalStatus(status);
-}
+import { isWaiting } from './waiting';
 
 /** True when the latest of `readings` shows the referral waiting in the queue. */
 export function isInQueue(readings: readonly Reading[]): boolean {
   const latest = readings[readings.length - 1];
-  if (latest === undefined || hasLeftQueue(latest)) {
+  if (latest === undefined || !isWaiting(latest)) {
     return false;
   }
   return latest.status === 'queued' || hasPosition(latest);
@@ -21,7 +17,7 @@ export function getReadingsSinceQueueEntry(
 ): PositionedReading[] {
   let queueReadings: PositionedReading[] = [];
   for (const reading of readings) {
-    if (hasLeftQueue(reading)) {
+    if (!isWaiting(reading)) {
       queueReadings = [];
     } else if (hasPosition(reading)) {
       queueReadings.push(reading);

@@ -5,7 +5,7 @@ import {
   readingsArbitrary,
 } from '../__tests__/support/readingFixtures';
 import { addDays } from './calendarDate';
-import { calculatePeriodRows, calculateSummary } from './statistics';
+import { calculatePeriodRows, calculateAdvanceSummary } from './statistics';
 
 describe('calculatePeriodRows', () => {
   it('returns no rows without a position', () => {
@@ -29,7 +29,7 @@ describe('calculatePeriodRows', () => {
         startPosition: 900,
         endPosition: 870,
         advance: 30,
-        isChecked: true,
+        hasReading: true,
       },
     ]);
   });
@@ -60,10 +60,10 @@ describe('calculatePeriodRows', () => {
     const readings = createReadings(['2026-02-02', 900], ['2026-02-25', 750]);
 
     expect(calculatePeriodRows(readings, 'week')).toMatchObject([
-      { periodStart: '2026-02-02', endPosition: 900, isChecked: true },
-      { periodStart: '2026-02-09', endPosition: 900, isChecked: false },
-      { periodStart: '2026-02-16', endPosition: 900, isChecked: false },
-      { periodStart: '2026-02-23', advance: 150, isChecked: true },
+      { periodStart: '2026-02-02', endPosition: 900, hasReading: true },
+      { periodStart: '2026-02-09', endPosition: 900, hasReading: false },
+      { periodStart: '2026-02-16', endPosition: 900, hasReading: false },
+      { periodStart: '2026-02-23', advance: 150, hasReading: true },
     ]);
   });
 
@@ -101,7 +101,7 @@ describe('calculatePeriodRows', () => {
     expect(calculatePeriodRows(readings, 'month')).toMatchObject([
       { periodStart: '2027-12-01', periodEnd: '2027-12-31', advance: 0 },
       { periodStart: '2028-01-01', periodEnd: '2028-01-31', advance: 200 },
-      { periodStart: '2028-02-01', periodEnd: '2028-02-29', isChecked: false },
+      { periodStart: '2028-02-01', periodEnd: '2028-02-29', hasReading: false },
       { periodStart: '2028-03-01', periodEnd: '2028-03-31', advance: 200 },
     ]);
   });
@@ -116,7 +116,7 @@ describe('calculatePeriodRows', () => {
 
             const advanceSum = rows.reduce((sum, row) => sum + row.advance, 0);
             expect(advanceSum).toBe(
-              calculateSummary(readings)?.totalAdvance ?? 0,
+              calculateAdvanceSummary(readings)?.totalAdvance ?? 0,
             );
           }),
           PROPERTY_OPTIONS,
@@ -145,7 +145,7 @@ describe('calculatePeriodRows', () => {
   );
 });
 
-describe('calculateSummary', () => {
+describe('calculateAdvanceSummary', () => {
   it('averages the total advance over the days covered', () => {
     const readings = createReadings(
       ['2026-02-01', 2000],
@@ -154,7 +154,7 @@ describe('calculateSummary', () => {
       ['2026-04-01', null, 'assigned'],
     );
 
-    expect(calculateSummary(readings)).toEqual({
+    expect(calculateAdvanceSummary(readings)).toEqual({
       totalAdvance: 200,
       averageWeeklyAdvance: 50,
     });
@@ -169,7 +169,7 @@ describe('calculateSummary', () => {
     (lastDate, averageWeeklyAdvance) => {
       const readings = createReadings(['2026-03-01', 900], [lastDate, 920]);
 
-      expect(calculateSummary(readings)).toEqual({
+      expect(calculateAdvanceSummary(readings)).toEqual({
         totalAdvance: -20,
         averageWeeklyAdvance,
       });
@@ -179,6 +179,6 @@ describe('calculateSummary', () => {
   it('returns null with fewer than 2 positioned readings', () => {
     const readings = createReadings(['2026-03-01', null], ['2026-03-09', 900]);
 
-    expect(calculateSummary(readings)).toBeNull();
+    expect(calculateAdvanceSummary(readings)).toBeNull();
   });
 });

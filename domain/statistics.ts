@@ -21,10 +21,10 @@ export interface PeriodRow {
   /** Negative for a move back. */
   advance: number;
   /** False when the period has no reading and carries the previous position forward. */
-  isChecked: boolean;
+  hasReading: boolean;
 }
 
-export interface Summary {
+export interface AdvanceSummary {
   totalAdvance: number;
   /** Null with under `MIN_HISTORY_DAYS` of history. */
   averageWeeklyAdvance: number | null;
@@ -32,7 +32,7 @@ export interface Summary {
 
 const MOMENT_UNITS = { week: 'isoWeek', month: 'month' } as const;
 
-function createUncheckedRow(
+function createEmptyRow(
   date: CalendarDate,
   period: Period,
   queuePosition: number,
@@ -46,7 +46,7 @@ function createUncheckedRow(
     startPosition: queuePosition,
     endPosition: queuePosition,
     advance: 0,
-    isChecked: false,
+    hasReading: false,
   };
 }
 
@@ -61,23 +61,25 @@ export function calculatePeriodRows(
     return [];
   }
 
-  let row = createUncheckedRow(first.readingDate, period, first.queuePosition);
+  let row = createEmptyRow(first.readingDate, period, first.queuePosition);
   const rows = [row];
   for (const { readingDate, queuePosition } of positionedReadings) {
     while (readingDate > row.periodEnd) {
       const nextPeriodStart = addDays(row.periodEnd, 1);
-      row = createUncheckedRow(nextPeriodStart, period, row.endPosition);
+      row = createEmptyRow(nextPeriodStart, period, row.endPosition);
       rows.push(row);
     }
     row.endPosition = queuePosition;
     row.advance = row.startPosition - queuePosition;
-    row.isChecked = true;
+    row.hasReading = true;
   }
   return rows;
 }
 
 /** Returns null with fewer than 2 positioned readings. */
-export function calculateSummary(readings: readonly Reading[]): Summary | null {
+export function calculateAdvanceSummary(
+  readings: readonly Reading[],
+): AdvanceSummary | null {
   const [first, ...laterReadings] = getPositionedReadings(readings);
   const latest = laterReadings.pop();
   if (first === undefined || latest === undefined) {

@@ -14,7 +14,7 @@ export interface RoomType {
 
 export type Season = 'low' | 'high';
 
-export interface SeasonCost {
+interface SeasonCost {
   season: Season;
   dayCount: number;
   dailyRateGrosze: number;

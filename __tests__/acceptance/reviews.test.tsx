@@ -2,7 +2,6 @@ import { screen } from '@testing-library/react-native';
 import { addReferral } from '../../src/services/api/referralApi';
 import {
   fillReviewForm,
-  launchWithFacility,
   openReviews,
   REVIEW_BODY,
   seedOtherReview,
@@ -10,10 +9,10 @@ import {
 } from '../support/reviewData';
 import { findDocuments } from '../support/serverData';
 import { createSignedInDevice, launchApp } from '../support/testDevice';
-import { pressButton, typeText } from '../support/userActions';
+import { launchWithStay, pressButton, typeText } from '../support/userActions';
 
 it('check 9: a 10-character review is rejected until the text reaches 20 characters', async () => {
-  const { referral } = await launchWithFacility();
+  const { referral } = await launchWithStay();
   await openReviews();
 
   await fillReviewForm({ body: 'Good food.' });
@@ -27,7 +26,7 @@ it('check 9: a 10-character review is rejected until the text reaches 20 charact
 });
 
 it('check 9: saving updates the average rating and removes Write review', async () => {
-  const { referral } = await launchWithFacility();
+  const { referral } = await launchWithStay();
   await seedOtherReview(referral, { rating: 5 });
   await openReviews();
   await screen.findByText('5.0');
@@ -41,7 +40,7 @@ it('check 9: saving updates the average rating and removes Write review', async 
 });
 
 it('check 9: a second review for the same referral number is refused, even from another account', async () => {
-  const { device, referral, app } = await launchWithFacility();
+  const { device, referral, app } = await launchWithStay();
   await seedOwnReview(device, referral);
   app.unmount();
   const otherDevice = await createSignedInDevice();

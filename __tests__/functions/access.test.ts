@@ -120,15 +120,22 @@ it('moves writableUntil when stayEnd changes', async () => {
   ]);
 });
 
-it('ends access but keeps messages and reviews when the referral is deleted', async () => {
+it('ends access when the referral is deleted', async () => {
+  const referral = await addMember();
+
+  await deleteReferral(referral);
+
+  expect(await readCollection(MEMBERS_PATH)).toEqual([]);
+  expect(await readCollection('users')).toMatchObject([{ facilityIds: [] }]);
+});
+
+it('keeps messages and reviews when the referral is deleted', async () => {
   const referral = await addMember();
   const message = await seedMessage(referral.ownerId);
   await createReview(referral);
 
   await deleteReferral(referral);
 
-  expect(await readCollection(MEMBERS_PATH)).toEqual([]);
-  expect(await readCollection('users')).toMatchObject([{ facilityIds: [] }]);
   expect(await readDocument(message.path)).toBeDefined();
   expect(await readCollection('reviews')).toHaveLength(1);
 });

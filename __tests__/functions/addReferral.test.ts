@@ -1,4 +1,4 @@
-import { addReferral, createUser, registerReferral } from './support/actions';
+import { addReferral, createUser, registerAtInsurer } from './support/actions';
 import {
   backend,
   callFunction,
@@ -11,14 +11,18 @@ import {
   readDocument,
   updateDocument,
 } from './support/database';
-import { NEXT_MORNING, QUEUED_RECORD, START_TIME } from './support/records';
+import {
+  NEXT_SCHEDULE_START,
+  QUEUED_RECORD,
+  START_TIME,
+} from './support/records';
 import { expectRefusal } from './support/refusals';
 
 setUpBackend();
 
 it('returns the stored referral', async () => {
   const userId = await createUser();
-  const input = registerReferral();
+  const input = registerAtInsurer();
 
   const { referral } = await callFunction('addReferral', userId, input);
 
@@ -34,7 +38,7 @@ it('returns the stored referral', async () => {
   });
   expect(await readDocument(`referrals/${referral.id}`)).toMatchObject({
     queuePosition: 1843,
-    nextCheckAt: NEXT_MORNING,
+    nextCheckAt: NEXT_SCHEDULE_START,
   });
 });
 
@@ -66,7 +70,7 @@ it('passes only the number and the birth date to the insurer client', async () =
 it('ignores server-only fields in the request', async () => {
   const userId = await createUser();
   const request = {
-    ...registerReferral(),
+    ...registerAtInsurer(),
     ownerId: 'other-user',
     status: 'assigned',
   };

@@ -4,7 +4,7 @@ import {
   banUser,
   createReview,
   createUser,
-  registerReferral,
+  registerAtInsurer,
   seedMessage,
 } from './support/actions';
 import { advanceTime, callFunction, setUpBackend } from './support/backend';
@@ -57,7 +57,7 @@ async function createValidCall(name) {
   const { roomId, messageId } = await seedMessage('author');
   advanceTime(15 * MINUTE_MS);
   const requests = {
-    addReferral: registerReferral(),
+    addReferral: registerAtInsurer(),
     checkReferral: { referralId },
     deleteReferral: { referralId },
     joinRoom: { referralId, nickname: 'Halina' },

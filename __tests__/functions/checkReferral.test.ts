@@ -2,7 +2,7 @@ import {
   addReferral,
   checkReferral,
   recheckReferral,
-  setInsurerResult,
+  setInsurerResponse,
 } from './support/actions';
 import {
   advanceTime,
@@ -15,7 +15,7 @@ import { readCollection, readDocument } from './support/database';
 import {
   ASSIGNED_RECORD,
   MINUTE_MS,
-  NEXT_MORNING,
+  NEXT_SCHEDULE_START,
   QUEUED_RECORD,
 } from './support/records';
 import { expectRefusal } from './support/refusals';
@@ -110,7 +110,7 @@ describe('a successful check', () => {
 
     expect(await readDocument(`referrals/${referral.id}`)).toMatchObject({
       status: 'assigned',
-      nextCheckAt: NEXT_MORNING,
+      nextCheckAt: NEXT_SCHEDULE_START,
     });
   });
 
@@ -172,7 +172,7 @@ describe('rate limits', () => {
       recheckReferral(referral, 'serverError'),
       'insurerUnavailable',
     );
-    setInsurerResult(referral, QUEUED_RECORD);
+    setInsurerResponse(referral, QUEUED_RECORD);
     return referral;
   }
 

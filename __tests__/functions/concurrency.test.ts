@@ -6,8 +6,8 @@ import {
   deleteReferral,
   joinRoom,
   recheckReferral,
-  registerReferral,
-  setInsurerResult,
+  registerAtInsurer,
+  setInsurerResponse,
 } from './support/actions';
 import {
   advanceTime,
@@ -27,7 +27,7 @@ import {
 import {
   ASSIGNED_RECORD,
   MINUTE_MS,
-  NEXT_MORNING,
+  NEXT_SCHEDULE_START,
   QUEUED_RECORD,
   ROOM_ID,
 } from './support/records';
@@ -41,7 +41,7 @@ jest.setTimeout(3 * MINUTE_MS);
 describe('concurrent requests', () => {
   it('store one referral for 20 adds of one number', async () => {
     const userId = await createUser();
-    const input = registerReferral();
+    const input = registerAtInsurer();
 
     const outcomes = await countOutcomes(
       Array.from({ length: 20 }, () =>
@@ -80,7 +80,7 @@ describe('concurrent requests', () => {
 
   it('make one lookup for five checks of one referral', async () => {
     const referral = await addReferral();
-    setInsurerResult(referral, 'serverError');
+    setInsurerResponse(referral, 'serverError');
     advanceTime(15 * MINUTE_MS);
 
     const outcomes = await countOutcomes(
@@ -141,7 +141,7 @@ describe('concurrent requests', () => {
 describe('during a scheduled lookup', () => {
   it('a manual check is throttled', async () => {
     const referral = await addReferral();
-    setTime(NEXT_MORNING);
+    setTime(NEXT_SCHEDULE_START);
     let manualOutcomes;
     runDuringNextLookup(async () => {
       manualOutcomes = await countOutcomes([checkReferral(referral)]);
@@ -155,7 +155,7 @@ describe('during a scheduled lookup', () => {
 
   it('a second run makes no lookup', async () => {
     await addReferral();
-    setTime(NEXT_MORNING);
+    setTime(NEXT_SCHEDULE_START);
     runDuringNextLookup(runScheduledChecks);
 
     await runScheduledChecks();
@@ -165,7 +165,7 @@ describe('during a scheduled lookup', () => {
 
   it('a deleted referral is not restored', async () => {
     const referral = await addReferral();
-    setTime(NEXT_MORNING);
+    setTime(NEXT_SCHEDULE_START);
     runDuringNextLookup(() => deleteReferral(referral));
 
     const summary = await runScheduledChecks();
@@ -178,7 +178,7 @@ describe('during a scheduled lookup', () => {
 describe('during a manual lookup', () => {
   it('a scheduled run makes no lookup', async () => {
     const referral = await addReferral();
-    setTime(NEXT_MORNING);
+    setTime(NEXT_SCHEDULE_START);
     runDuringNextLookup(runScheduledChecks);
 
     await checkReferral(referral);

@@ -7,7 +7,7 @@ import {
   setTime,
   setUpBackend,
 } from './support/backend';
-import { NEXT_MORNING } from './support/records';
+import { NEXT_SCHEDULE_START } from './support/records';
 import { expectRefusal } from './support/refusals';
 
 setUpBackend();
@@ -39,7 +39,7 @@ it.each([
       callFunction('addReferral', await createUser(), referral),
       reason,
     );
-    setTime(NEXT_MORNING);
+    setTime(NEXT_SCHEDULE_START);
     await runScheduledChecks();
 
     expect(getLogText()).toContain(expectedMessage);
@@ -52,7 +52,7 @@ it('redacts an unexpected error of a scheduled check', async () => {
   backend.insurerClient.lookUpReferral.mockImplementation(query =>
     Promise.reject(new Error(JSON.stringify(query))),
   );
-  setTime(NEXT_MORNING);
+  setTime(NEXT_SCHEDULE_START);
 
   await runScheduledChecks();
 

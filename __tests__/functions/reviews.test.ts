@@ -4,7 +4,7 @@ import {
   createUser,
   deleteReferral,
   recheckReferral,
-  setInsurerResult,
+  setInsurerResponse,
 } from './support/actions';
 import { callFunction, setTime, setUpBackend } from './support/backend';
 import {
@@ -112,7 +112,7 @@ describe('createReview', () => {
       ...referral,
       referralNumber: referral.referralNumber.replaceAll('-', '/'),
     };
-    setInsurerResult(input, ASSIGNED_RECORD);
+    setInsurerResponse(input, ASSIGNED_RECORD);
     const response = await callFunction(
       'addReferral',
       await createUser(),
@@ -195,12 +195,18 @@ describe('updateReview', () => {
 });
 
 describe('deleteReview', () => {
-  it('removes the review and its key, and succeeds when repeated', async () => {
+  it('removes the review and its key', async () => {
     const review = await addReviewedReferral();
 
     await deleteReview(review);
 
     expect(await findPathsContaining(review.reviewId)).toEqual([]);
+  });
+
+  it('succeeds when repeated', async () => {
+    const review = await addReviewedReferral();
+    await deleteReview(review);
+
     await expect(deleteReview(review)).resolves.toBeNull();
   });
 

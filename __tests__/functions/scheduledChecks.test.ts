@@ -1,4 +1,4 @@
-import { addMember, addReferral, setInsurerResult } from './support/actions';
+import { addMember, addReferral, setInsurerResponse } from './support/actions';
 import {
   advanceTime,
   backend,
@@ -14,7 +14,7 @@ import {
 } from './support/database';
 import {
   MINUTE_MS,
-  NEXT_MORNING,
+  NEXT_SCHEDULE_START,
   QUEUED_RECORD,
   ROOM_ID,
   START_TIME,
@@ -24,7 +24,7 @@ setUpBackend();
 
 it('checks a due referral and schedules it for the next morning', async () => {
   const referral = await addReferral();
-  setInsurerResult(referral, { ...QUEUED_RECORD, queuePosition: 1830 });
+  setInsurerResponse(referral, { ...QUEUED_RECORD, queuePosition: 1830 });
   setTime('2026-03-11T06:30:00Z');
 
   await runScheduledChecks();
@@ -50,7 +50,7 @@ it('keeps 05:00 local time across a daylight-saving change', async () => {
 
 it('checks a referral once a day', async () => {
   await addReferral();
-  setTime(NEXT_MORNING);
+  setTime(NEXT_SCHEDULE_START);
   await runScheduledChecks();
   setTime('2026-03-11T21:30:00Z');
 
@@ -61,7 +61,7 @@ it('checks a referral once a day', async () => {
 
 it('logs one summary per run', async () => {
   await addReferral();
-  setTime(NEXT_MORNING);
+  setTime(NEXT_SCHEDULE_START);
 
   await runScheduledChecks();
 
@@ -74,7 +74,7 @@ it('logs one summary per run', async () => {
         skipped: 0,
         failed: 0,
         expired: 0,
-        isInsurerDown: false,
+        isCircuitOpen: false,
         isTimeBudgetExceeded: false,
         elapsedMs: 0,
       },
@@ -88,7 +88,7 @@ it('does not check a referral with a final status', async () => {
     status: 'rejected',
     queuePosition: null,
   });
-  setTime(NEXT_MORNING);
+  setTime(NEXT_SCHEDULE_START);
 
   await runScheduledChecks();
 
@@ -99,7 +99,7 @@ describe('autoCheck', () => {
   async function runWithAutoCheckOff() {
     const { ownerId } = await addReferral();
     await updateDocument(`users/${ownerId}`, { autoCheck: false });
-    setTime(NEXT_MORNING);
+    setTime(NEXT_SCHEDULE_START);
     await runScheduledChecks();
     return ownerId;
   }
@@ -143,8 +143,8 @@ it.each([true, false])(
 
 describe('a failed lookup', () => {
   async function runWithFailure(failure) {
-    setInsurerResult(await addReferral(), failure);
-    setTime(NEXT_MORNING);
+    setInsurerResponse(await addReferral(), failure);
+    setTime(NEXT_SCHEDULE_START);
     await runScheduledChecks();
   }
 

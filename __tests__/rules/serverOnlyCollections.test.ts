@@ -22,6 +22,7 @@ describe.each([
   'reports',
   'reviewKeys',
   'hiddenMessageBodies',
+  'maintenance',
   'undeclaredCollection',
 ])('%s', collectionName => {
   async function seedOwnDocument() {

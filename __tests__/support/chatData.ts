@@ -1,24 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { getRoomId } from '../../domain/chat';
 import { normalizeNickname } from '../../domain/nickname';
 import { joinRoom } from '../../src/services/api/chatApi';
-import { createAssignedRecord } from './referralData';
 import { findDocuments, writeDocument } from './serverData';
 import {
-  launchWithReferral,
+  launchWithStay,
   openReferral,
   pressButton,
   typeText,
 } from './userActions';
-
-/** Launches the app with an assigned referral whose room has no members. */
-export async function launchWithStay(recordFields = {}) {
-  const record = createAssignedRecord(recordFields);
-  const { device, referral } = await launchWithReferral({ record });
-  const roomId = getRoomId(referral);
-  return { device, referral, record, roomId, userId: referral.ownerId };
-}
 
 /** Launches the app as "Sosna", the only member of a room. */
 export async function launchAsMember() {

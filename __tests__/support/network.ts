@@ -29,6 +29,18 @@ export function failRequests(urlPart) {
   );
 }
 
+export function suspendRequests(urlPart) {
+  return interceptRequests(urlPart, () => new Promise(() => {}));
+}
+
+/** The server handles each request, and the app sees a network error. */
+export function dropResponses(urlPart) {
+  return interceptRequests(urlPart, async forwardRequest => {
+    await forwardRequest();
+    throw new TypeError('Network request failed');
+  });
+}
+
 export function restoreNetwork() {
   global.fetch = loopbackFetch;
 }

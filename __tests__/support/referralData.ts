@@ -1,5 +1,6 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { putInsurerReferral } from '../../dev/insurer/controlClient';
+import { QUEUED_RECORD } from '../../dev/insurer/sampleReferrals';
 import { addDays, DAY_MS } from '../../domain/calendarDate';
 import { addReferral, checkReferral } from '../../src/services/api/referralApi';
 import { toLocalDate } from '../../src/utils/localDate';
@@ -7,16 +8,8 @@ import { findDocuments, updateDocument, writeDocument } from './serverData';
 
 export const BIRTH_DATE = '1954-03-14';
 
-export const QUEUED_RECORD = {
-  status: 'queued',
-  queuePosition: 1843,
-  referralType: 'inpatient',
-  branchCode: '12',
-  facilityName: null,
-  facilityTown: null,
-  stayStart: null,
-  stayEnd: null,
-};
+export { QUEUED_RECORD };
+export const MOVED_RECORD = { ...QUEUED_RECORD, queuePosition: 1800 };
 
 /** The device's date, `dayCount` days from today. */
 export function getRelativeDate(dayCount) {
@@ -40,11 +33,7 @@ export function createAssignedRecord(fields = {}) {
 /** Gives a new number a `{record}` or a `{failure}` at the fake insurer, and returns the number. */
 export async function registerAtInsurer(response = { record: QUEUED_RECORD }) {
   const referralNumber = `12-26-${randomInt(1e9, 1e10)}-3`;
-  await putInsurerReferral({
-    referralNumber,
-    birthDate: BIRTH_DATE,
-    ...response,
-  });
+  await setInsurerResponse({ referralNumber }, response);
   return referralNumber;
 }
 
@@ -69,7 +58,7 @@ export async function seedReferral(
   });
 }
 
-/** Adds readings before the referral's first. Each is `{daysAgo, queuePosition, status?}`. */
+/** Adds readings before the referral's first. Each is `{daysAgo, queuePosition}`. */
 export async function seedEarlierReadings(referral, readings) {
   const [firstReading] = await findDocuments(
     'readings',
@@ -77,13 +66,13 @@ export async function seedEarlierReadings(referral, readings) {
     referral.id,
   );
   await Promise.all(
-    readings.map(({ daysAgo, queuePosition, status = 'queued' }) =>
+    readings.map(({ daysAgo, queuePosition }) =>
       writeDocument(`readings/${randomUUID()}`, {
         referralId: referral.id,
         ownerId: referral.ownerId,
         takenAt: new Date(firstReading.takenAt.toMillis() - daysAgo * DAY_MS),
         readingDate: addDays(firstReading.readingDate, -daysAgo),
-        status,
+        status: 'queued',
         queuePosition,
       }),
     ),
@@ -98,7 +87,7 @@ export function backdateLastCheck(referral, minutesAgo) {
   });
 }
 
-/** Has the server read `record` without the device's knowledge, as the daily check does. */
+/** Stores `record` on the server without updating the device copy, as the daily check does. */
 export async function runServerCheck(device, referral, record) {
   await setInsurerResponse(referral, { record });
   await backdateLastCheck(referral, 60);

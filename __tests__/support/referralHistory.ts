@@ -6,10 +6,10 @@ import { createSignedInDevice, launchApp, syncDevice } from './testDevice';
 import { openReferral } from './userActions';
 
 /** Opens the detail screen of a referral whose whole history is `entries`, as `createReadings` takes them. */
-export async function openReferralWithHistory(entries, deviceOptions) {
+export async function openReferralWithHistory(entries) {
   const readings = createReadings(...entries);
   const { status, queuePosition } = readings.at(-1);
-  const device = await createSignedInDevice(deviceOptions);
+  const device = await createSignedInDevice();
   const referral = await seedReferral(device, {
     record: { ...QUEUED_RECORD, status, queuePosition },
   });

@@ -1,26 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createReview } from '../../src/services/api/reviewApi';
-import { createAssignedRecord } from './referralData';
 import { findDocuments, writeDocument } from './serverData';
-import { syncDevice } from './testDevice';
-import {
-  launchWithReferral,
-  openReferral,
-  pressButton,
-  typeText,
-} from './userActions';
+import { openReferral, pressButton, typeText } from './userActions';
 
 export const REVIEW_BODY = 'Kind staff and a lift to every floor.';
-
-/** Launches the app with a referral to a facility that has no reviews. */
-export async function launchWithFacility(recordFields) {
-  const record = createAssignedRecord(recordFields);
-  const launch = await launchWithReferral({ record });
-  // Waits for the launch sync: a later read of the user document would share its pending result.
-  await syncDevice(launch.device);
-  return { ...launch, record };
-}
 
 /** Stores another user's review of the referral's facility, and returns its id. */
 export async function seedOtherReview({ facilityId, facilityName }, fields) {

@@ -1,5 +1,5 @@
 /* eslint-env jest, node */
-import { cleanup, configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 import { setLogLevel } from 'firebase/firestore';
 import { closeFirebaseClients } from './firebaseClients';
 
@@ -10,6 +10,6 @@ setLogLevel('silent');
 global.IS_REACT_ACT_ENVIRONMENT = false;
 
 afterEach(async () => {
-  cleanup();
+  await cleanupAsync();
   await closeFirebaseClients();
 });

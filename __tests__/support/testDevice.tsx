@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { cleanup, render } from '@testing-library/react-native';
+import { cleanupAsync, render } from '@testing-library/react-native';
 import { App } from '../../src/App';
 import { getAppRuntime } from '../../src/appRuntime';
 import { waitForRehydration } from '../../src/redux/rehydration';
@@ -47,7 +47,7 @@ export function syncDevice(device) {
 
 /** Kills the app, and returns the same phone with nothing left but its storage. */
 export async function restartDevice(device, options) {
-  cleanup();
+  await cleanupAsync();
   await getAppRuntime(device).persistor.flush();
   const storage = createMemoryStorage(device.storage.items);
   await closeFirebaseClients([device.deviceName]);

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState, RefreshControl } from 'react-native';
-import { BIRTH_DATE, seedReferral } from './referralData';
+import { getRoomId } from '../../domain/chat';
+import { BIRTH_DATE, createAssignedRecord, seedReferral } from './referralData';
 import { createSignedInDevice, launchApp, syncDevice } from './testDevice';
 
 export async function pressButton(name, app = screen) {
@@ -65,15 +66,21 @@ export function expectToast(device, message) {
 }
 
 /** Launches the app on a new phone whose device copy holds one referral. */
-export async function launchWithReferral({
-  label,
-  record,
-  ...deviceOptions
-} = {}) {
-  const device = await createSignedInDevice(deviceOptions);
+export async function launchWithReferral({ label, record } = {}) {
+  const device = await createSignedInDevice();
   const referral = await seedReferral(device, { label, record });
   await syncDevice(device);
   const app = launchApp(device);
   await app.findByText(referral.label);
+  // Queues behind the launch sync, so that no read is in flight when the test acts.
+  await syncDevice(device);
   return { device, referral, app };
+}
+
+/** Launches the app with an assigned referral whose room has no members. */
+export async function launchWithStay(recordFields = {}) {
+  const record = createAssignedRecord(recordFields);
+  const launch = await launchWithReferral({ record });
+  const roomId = getRoomId(launch.referral);
+  return { ...launch, record, roomId, userId: launch.referral.ownerId };
 }

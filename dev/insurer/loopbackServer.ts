@@ -12,7 +12,7 @@ export type RequestHandler = (
   body: string,
 ) => void | Promise<void>;
 
-export interface LoopbackServer {
+interface LoopbackServer {
   origin: string;
   /** Also closes idle and stalled connections. */
   stop(): Promise<void>;

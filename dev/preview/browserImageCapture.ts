@@ -19,7 +19,9 @@ export const browserImageCapture: ImageCapture = {
     const canvas = document.createElement('canvas');
     const context = canvas.getContext('2d');
     if (!svg || !context) {
-      throw new Error('viewRef must contain an svg element');
+      throw new Error(
+        'capture requires an svg element in viewRef and a 2d canvas context',
+      );
     }
     const rules = Object.values(fontFamilies).map(createFontFaceRule);
     const style = document.createElementNS(svg.namespaceURI, 'style');

@@ -4,7 +4,7 @@ import type {
   ReferralDocument,
   ReviewDocument,
 } from '../../functions/src/documents';
-import { isBeforeStay } from '../../functions/src/reviews/reviewKeys';
+import { createStayFields } from '../../functions/src/reviews/stayFields';
 import type { SeedContext } from './seedContext';
 import { writeInBatches } from './writeInBatches';
 
@@ -33,8 +33,7 @@ export async function seedReviews(
       ...fields,
       facilityId,
       facilityName,
-      stayMonth: stayStart.slice(0, 'YYYY-MM'.length),
-      isWrittenBeforeStay: isBeforeStay(stayStart, review.createdAt.toDate()),
+      ...createStayFields(stayStart, review.createdAt.toDate()),
       hidden: false,
       updatedAt: review.createdAt,
     });

@@ -35,6 +35,7 @@ export function buildPhoneBundle(
     `--entry-file=${entryFile}`,
     `--bundle-output=${bundleFile}`,
     `--sourcemap-output=${sourceMapFile}`,
+    `--assets-dest=${path.join(outputDirectory, platform)}`,
   ]);
   execFileSync(HERMESC_PATH, [
     '-O',

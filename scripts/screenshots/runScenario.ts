@@ -9,7 +9,7 @@ export const OUTPUT_DIRECTORY = 'screenshots';
 
 // Lists measure and place their items over several frames, with no signal when they finish.
 const LAYOUT_DELAY_MS = 400;
-const MAX_OVERFLOW_HEIGHT = 8000;
+const MAX_OVERFLOW_HEIGHT_PX = 8000;
 
 const OVERFLOW_HEIGHT_EXPRESSION = `Math.max(0, ...[...document.querySelectorAll('div')]
   .filter(element => getComputedStyle(element).overflowY === 'auto')
@@ -47,7 +47,7 @@ export async function runScenario(
       OVERFLOW_HEIGHT_EXPRESSION,
     );
     const height =
-      viewport.height + Math.min(overflowHeight, MAX_OVERFLOW_HEIGHT);
+      viewport.height + Math.min(overflowHeight, MAX_OVERFLOW_HEIGHT_PX);
     await page.setViewportSize({ width: viewport.width, height });
     await captureScreen(name);
     await page.setViewportSize(viewport);

@@ -10,6 +10,7 @@ import {
   useState,
 } from 'react';
 import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
+import { selectUserId } from '../redux/selectors';
 import type { AppDispatch } from '../redux/store';
 import { syncDeviceCopy } from '../redux/thunks/syncThunks';
 import { getFailureReason } from '../services/api/failureReason';
@@ -23,7 +24,7 @@ function createQueryClient(dispatch: AppDispatch): QueryClient {
     },
     mutationCache: new MutationCache({
       onError(error) {
-        // The sync confirms that the account is gone, and then the app offers to start again.
+        // The sync confirms that the account was deleted, and then the app offers to start again.
         if (getFailureReason(error) === 'accountNotFound') {
           dispatch(syncDeviceCopy());
         }
@@ -34,7 +35,7 @@ function createQueryClient(dispatch: AppDispatch): QueryClient {
 
 export function QueryProvider({ children }: PropsWithChildren): ReactNode {
   const dispatch = useAppDispatch();
-  const userId = useAppSelector(state => state.account.userId);
+  const userId = useAppSelector(selectUserId);
   const [queryClient] = useState(() => createQueryClient(dispatch));
 
   useEffect(() => {

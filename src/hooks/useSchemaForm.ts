@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import type * as z from 'zod';
 import { getFieldErrors } from '../../domain/fieldErrors';
+import { getValidationMessage } from '../utils/errorMessage';
 import { useLateErrorToast } from './useLateErrorToast';
 
 interface SchemaFormOptions<Values, Result> {
@@ -70,7 +71,7 @@ export function useSchemaForm<Values extends FormikValues, Result>({
     },
   });
 
-  // An effect, so that navigation in onSuccess follows the render that lifts useDiscardConfirmation.
+  // An effect, so that navigation in onSuccess follows the render that disables useDiscardConfirmation.
   const reportSuccess = useEffectEvent(() => {
     if (mutation.isSuccess) {
       onSuccess?.(mutation.data);
@@ -96,9 +97,7 @@ export function useSchemaForm<Values extends FormikValues, Result>({
       if (!touched || error === undefined) {
         return undefined;
       }
-      return t(`validation.${error}`, {
-        defaultValue: t('errors.invalidInput'),
-      });
+      return getValidationMessage(error, t);
     },
     submitForm() {
       Keyboard.dismiss();

@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { disableNetwork } from 'firebase/firestore';
-import { interceptRequests } from '../../__tests__/support/network';
+import { suspendRequests } from '../../__tests__/support/network';
 import {
-  QUEUED_RECORD,
+  MOVED_RECORD,
   runServerCheck,
   seedEarlierReadings,
 } from '../../__tests__/support/referralData';
@@ -22,8 +22,6 @@ import {
   setIsOnline,
 } from '../../__tests__/support/userActions';
 import { deleteReferral } from '../services/api/referralApi';
-
-const MOVED_RECORD = { ...QUEUED_RECORD, queuePosition: 1800 };
 
 it('syncs on return to the foreground', async () => {
   const { device, referral } = await launchWithReferral();
@@ -46,7 +44,7 @@ it('syncs on reconnection', async () => {
 
 it('renders the device copy while no request is answered', async () => {
   const { device } = await launchWithReferral();
-  interceptRequests('127.0.0.1', () => new Promise(() => {}));
+  suspendRequests('127.0.0.1');
 
   launchApp(await restartDevice(device));
 

@@ -2,7 +2,7 @@ import { useCallback, useEffect } from 'react';
 import { AppState } from 'react-native';
 import { runBackgroundSync } from '../backgroundSync';
 import { useServices } from '../contexts/ServicesContext';
-import { selectIsOnline } from '../redux/selectors';
+import { selectIsOnline, selectUserId } from '../redux/selectors';
 import { updateConnectivity } from '../redux/thunks/connectivityThunks';
 import { syncInForeground } from '../redux/thunks/foregroundThunks';
 import { useAppDispatch, useAppSelector } from './useAppStore';
@@ -14,7 +14,7 @@ const RETRY_INTERVAL_MS = 30 * 1000;
 export function useSync(): void {
   const services = useServices();
   const dispatch = useAppDispatch();
-  const userId = useAppSelector(state => state.account.userId);
+  const userId = useAppSelector(selectUserId);
   const isOnline = useAppSelector(selectIsOnline);
   const hasSyncFailed = useAppSelector(state => state.session.hasSyncFailed);
   const isNotificationEnabled = useAppSelector(

@@ -48,3 +48,11 @@ export const selectBlockedUserIds = createSelector(
 export function selectIsOnline(state: RootState): boolean {
   return state.session.isOnline;
 }
+
+export function selectUserId(state: RootState): string | null {
+  return state.account.userId;
+}
+
+export function selectNickname(state: RootState): string {
+  return state.settings.nickname;
+}

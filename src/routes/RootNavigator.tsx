@@ -5,6 +5,7 @@ import { useServices } from '../contexts/ServicesContext';
 import { UserIdContext } from '../contexts/UserIdContext';
 import { useAppSelector } from '../hooks/useAppStore';
 import { useSync } from '../hooks/useSync';
+import { selectUserId } from '../redux/selectors';
 import { AccountClosedScreen } from '../screens/AccountClosed/AccountClosedScreen';
 import { AddReferralScreen } from '../screens/AddReferral/AddReferralScreen';
 import { BlockedUsersScreen } from '../screens/BlockedUsers/BlockedUsersScreen';
@@ -68,7 +69,7 @@ const ACCOUNT_SCREENS = (
 
 export function RootNavigator(): ReactNode {
   const { splashScreen } = useServices();
-  const userId = useAppSelector(state => state.account.userId);
+  const userId = useAppSelector(selectUserId);
   const isActive = useAppSelector(
     state => state.session.accountStatus === 'active',
   );

@@ -44,7 +44,7 @@ export interface Toast {
   showMessage(message: string): void;
 }
 
-export interface ReferralNotification {
+interface ReferralNotification {
   referralId: string;
   title: string;
   body: string;

@@ -6,7 +6,10 @@ it('reports an uncaught error before the default handler terminates the app', as
     events.push(['default', error.message, isFatal]),
   );
   installGlobalErrorHandler({
-    reportError: async error => events.push(['report', error.message]),
+    reportError: async error => {
+      await Promise.resolve();
+      events.push(['report', error.message]);
+    },
   });
 
   await ErrorUtils.getGlobalHandler()(new Error('uncaught'), true);

@@ -5,3 +5,11 @@ import { getFailureReason } from '../services/api/failureReason';
 export function getErrorMessage(error: unknown, t: TFunction): string {
   return t(`errors.${getFailureReason(error)}`);
 }
+
+/** Translates the issue message of a `domain/` schema. */
+export function getValidationMessage(
+  code: string | undefined,
+  t: TFunction,
+): string {
+  return t(`validation.${code}`, { defaultValue: t('errors.invalidInput') });
+}

@@ -29,8 +29,18 @@ export function describeEstimatedDate(
   return formatter.formatShortDate(estimate.estimatedDate);
 }
 
-/** Keeps one decimal below 10 positions a week, where a whole number would mislead. */
-export function roundWeeklyRate(weeklyRate: number): number {
-  const fractionDigits = Math.abs(weeklyRate) < 10 ? 1 : 0;
-  return Number(weeklyRate.toFixed(fractionDigits));
+export function getAdvanceDirection(
+  advance: number,
+): 'forward' | 'back' | null {
+  if (advance === 0) {
+    return null;
+  }
+  return advance > 0 ? 'forward' : 'back';
+}
+
+export function describeAdvance(advance: number, t: TFunction): string {
+  const direction = getAdvanceDirection(advance);
+  return direction === null
+    ? t('advance.unchangedLabel')
+    : t(`advance.${direction}Label`, { count: Math.abs(advance) });
 }

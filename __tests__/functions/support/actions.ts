@@ -22,16 +22,16 @@ export function banUser(userId) {
 }
 
 /** `result` is an insurer record, or the name of one of the fake insurer's failures. */
-export function setInsurerResult({ referralNumber, birthDate }, result) {
+export function setInsurerResponse({ referralNumber, birthDate }, result) {
   const response =
     typeof result === 'string' ? { failure: result } : { record: result };
   backend.insurer.setReferral({ referralNumber, birthDate, ...response });
 }
 
 /** Returns the `addReferral` request for a new number that the insurer answers with `result`. */
-export function registerReferral(result = QUEUED_RECORD) {
+export function registerAtInsurer(result = QUEUED_RECORD) {
   const input = createReferralInput();
-  setInsurerResult(input, result);
+  setInsurerResponse(input, result);
   return input;
 }
 
@@ -41,7 +41,7 @@ export async function addReferral(record = QUEUED_RECORD, userId = null) {
   const { referral } = await callFunction(
     'addReferral',
     ownerId,
-    registerReferral(record),
+    registerAtInsurer(record),
   );
   return referral;
 }
@@ -52,7 +52,7 @@ export function checkReferral({ id, ownerId }) {
 
 /** Checks `referral` after the rate limit has passed, with the insurer answering `result`. */
 export function recheckReferral(referral, result) {
-  setInsurerResult(referral, result);
+  setInsurerResponse(referral, result);
   advanceTime(15 * MINUTE_MS);
   return checkReferral(referral);
 }

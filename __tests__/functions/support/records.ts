@@ -1,23 +1,15 @@
 import { randomInt } from 'node:crypto';
+import { QUEUED_RECORD } from '../../../dev/insurer/sampleReferrals';
 
 export const START_TIME = '2026-03-10T09:00:00.000Z';
-export const NEXT_MORNING = '2026-03-11T04:00:00.000Z';
+export const NEXT_SCHEDULE_START = '2026-03-11T04:00:00.000Z';
 export const MINUTE_MS = 60 * 1000;
 
 export const FACILITY_ID = 'sanatorium-laczka--busko-zdroj';
 export const ROOM_ID = 'sanatorium-laczka--busko-zdroj_2026-04-20';
 export const REVIEW_BODY = 'Good treatments and a quiet room.';
 
-export const QUEUED_RECORD = {
-  status: 'queued',
-  queuePosition: 1843,
-  referralType: 'inpatient',
-  branchCode: '12',
-  facilityName: null,
-  facilityTown: null,
-  stayStart: null,
-  stayEnd: null,
-};
+export { QUEUED_RECORD };
 
 export const ASSIGNED_RECORD = {
   ...QUEUED_RECORD,

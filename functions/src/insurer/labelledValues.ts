@@ -3,7 +3,7 @@ import type { ContentNode } from './htmlPage';
 import { FORM_LABELS, RESULT_LABELS } from './insurerSite';
 import { containsPhrase, normalizeWords } from './phrases';
 
-const MAX_LABEL_LENGTH = 120;
+const MAX_FIELD_LABEL_LENGTH = 120;
 const MAX_VALUE_LENGTH = 1000;
 // Headings, list items and links are absent: titles and menus reuse the words of labels.
 const LABEL_TAGS = /^(th|td|dt|div|span|label|b|strong)$/;
@@ -18,7 +18,8 @@ export interface LabelledValue {
 
 function isLabel(text: string): boolean {
   return (
-    text.length <= MAX_LABEL_LENGTH && KNOWN_LABELS.has(normalizeWords(text))
+    text.length <= MAX_FIELD_LABEL_LENGTH &&
+    KNOWN_LABELS.has(normalizeWords(text))
   );
 }
 

@@ -47,7 +47,10 @@ function normalizeValue(value: string): string {
 }
 
 /** Returns the distinct non-empty values of `field`. */
-function getTexts(pairs: LabelledValue[], field: ResultField): string[] {
+function getDistinctValues(
+  pairs: LabelledValue[],
+  field: ResultField,
+): string[] {
   const texts = new Set(getFieldValues(pairs, field).map(normalizeValue));
   return [...texts].filter(
     text => !/^\p{Pd}*$/u.test(text) && !EMPTY_VALUE.test(normalizeWords(text)),
@@ -60,7 +63,7 @@ export function readField<Value>(
   field: ResultField,
   parse: (text: string) => Value | null,
 ): Value | null {
-  const values = getTexts(pairs, field).map(parse);
+  const values = getDistinctValues(pairs, field).map(parse);
   if (values.includes(null)) {
     throw createFieldError(field, 'has an unrecognised value');
   }

@@ -22,7 +22,7 @@ export interface InsurerLogger {
 }
 
 // With any other status, the same labels describe something else, such as the issuing clinic.
-const STATUSES_WITH_STAY: InsurerStatus[] = [
+const STATUSES_WITH_STAY_FIELDS: InsurerStatus[] = [
   'assigned',
   'returned',
   'completed',
@@ -122,7 +122,7 @@ export function parseResultPage(
     );
   }
 
-  const stayPairs = STATUSES_WITH_STAY.includes(status) ? pairs : [];
+  const stayPairs = STATUSES_WITH_STAY_FIELDS.includes(status) ? pairs : [];
   const record: InsurerRecord = {
     status,
     queuePosition,

@@ -15,7 +15,7 @@ import type { ReportDocument } from '../documents';
 import { parseRequest, RefusalError } from '../refusals';
 import { getHiddenBodyRef } from './hiddenMessages';
 
-type ReportTarget = Pick<
+type ReportedContent = Pick<
   ReportDocument,
   'targetPath' | 'targetAuthorId' | 'targetBody'
 >;
@@ -25,7 +25,7 @@ async function readMessageTarget(
   transaction: Transaction,
   reporterId: string,
   { roomId, targetId }: { roomId: string; targetId: string },
-): Promise<ReportTarget> {
+): Promise<ReportedContent> {
   const messageRef = getRoomCollection(firestore, roomId, 'messages').doc(
     targetId,
   );
@@ -52,7 +52,7 @@ async function readReviewTarget(
   transaction: Transaction,
   readableFacilityIds: readonly string[],
   reviewId: string,
-): Promise<ReportTarget> {
+): Promise<ReportedContent> {
   const reviewRef = getCollection(firestore, 'reviews').doc(reviewId);
   const review = (await transaction.get(reviewRef)).data();
   if (

@@ -11,7 +11,7 @@ import type { Dependencies } from '../dependencies';
 import type { ReferralDocument } from '../documents';
 import { getWarsawDate } from '../warsawTime';
 import { hasAccessChanged, readOtherReferrals, updateAccess } from './access';
-import { getNextMorning, hasAssignedStayEnded } from './checkSchedule';
+import { getNextScheduleStart, hasAssignedStayEnded } from './checkSchedule';
 import { readOwnReferral, type ReferralReference } from './ownReferral';
 
 /** The fields of a referral that a successful lookup sets. */
@@ -40,7 +40,7 @@ export function createCheckedFields(
         : createFacilityId(facilityName, facilityTown),
     lastCheckedAt: Timestamp.fromDate(checkedAt),
     lastError: null,
-    nextCheckAt: isFinalStatus(status) ? null : getNextMorning(checkedAt),
+    nextCheckAt: isFinalStatus(status) ? null : getNextScheduleStart(checkedAt),
   };
 }
 

@@ -12,7 +12,7 @@ const MIN_ATTEMPT_INTERVAL_MS = 60 * 1000;
 export const CHECK_SCHEDULE = `*/30 ${FIRST_RUN_HOUR}-${LAST_RUN_HOUR} * * *`;
 
 /** Returns the start of the next daily schedule. `now` + 24 hours would drift later each day. */
-export function getNextMorning(now: Date): Timestamp {
+export function getNextScheduleStart(now: Date): Timestamp {
   const today = getWarsawDate(now);
   const hasScheduleStarted = now >= getWarsawInstant(today, FIRST_RUN_HOUR);
   const date = hasScheduleStarted ? addDays(today, 1) : today;

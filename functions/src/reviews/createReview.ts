@@ -6,7 +6,8 @@ import { getCollection } from '../collections';
 import type { Dependencies } from '../dependencies';
 import { readOwnReferral } from '../referrals/ownReferral';
 import { parseRequest, RefusalError } from '../refusals';
-import { createStayFields, getReviewKeyRef } from './reviewKeys';
+import { getReviewKeyRef } from './reviewKeys';
+import { createStayFields } from './stayFields';
 
 export async function createReview(
   { firestore, clock }: Dependencies,

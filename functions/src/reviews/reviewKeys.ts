@@ -3,11 +3,9 @@ import type {
   QueryDocumentSnapshot,
   Transaction,
 } from 'firebase-admin/firestore';
-import type { CalendarDate } from '../../../domain/calendarDate';
 import { getReferralNumberKey } from '../../../domain/referralNumber';
 import { createHashedId, getCollection, type Reference } from '../collections';
-import type { ReviewDocument, ReviewKeyDocument } from '../documents';
-import { getWarsawDate } from '../warsawTime';
+import type { ReviewKeyDocument } from '../documents';
 
 /** The key depends on the number, not the referral id, so it holds across accounts and re-adding. */
 export function getReviewKeyRef(
@@ -31,21 +29,4 @@ export async function findReviewKey(
     getCollection(firestore, 'reviewKeys').where('reviewId', '==', reviewId),
   );
   return docs[0];
-}
-
-export function isBeforeStay(
-  stayStart: CalendarDate | null,
-  now: Date,
-): boolean {
-  return stayStart !== null && getWarsawDate(now) < stayStart;
-}
-
-export function createStayFields(
-  stayStart: CalendarDate | null,
-  now: Date,
-): Pick<ReviewDocument, 'stayMonth' | 'isWrittenBeforeStay'> {
-  return {
-    stayMonth: stayStart?.slice(0, 'YYYY-MM'.length) ?? null,
-    isWrittenBeforeStay: isBeforeStay(stayStart, now),
-  };
 }

@@ -4,7 +4,8 @@ import { assertNotBanned, readWithActiveUser } from '../account/activeUser';
 import { getCollection } from '../collections';
 import type { Dependencies } from '../dependencies';
 import { parseRequest, RefusalError } from '../refusals';
-import { createStayFields, findReviewKey } from './reviewKeys';
+import { findReviewKey } from './reviewKeys';
+import { createStayFields } from './stayFields';
 
 export async function updateReview(
   { firestore, clock }: Dependencies,

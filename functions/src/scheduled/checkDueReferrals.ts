@@ -1,17 +1,11 @@
-import { pMapIterable } from 'p-map';
 import { getCollection } from '../collections';
-import type { Dependencies, Logger } from '../dependencies';
+import type { Dependencies } from '../dependencies';
 import { iterateDocuments } from '../paging';
-import { redactNumbers } from '../redaction';
 import { runLookup } from '../referrals/lookup';
-import { RefusalError } from '../refusals';
 import { createCircuitBreaker } from './circuitBreaker';
+import { runStage, takeUntil } from './pipeline';
 import { deleteExpiredReferrals } from './retention';
-import {
-  claimScheduledCheck,
-  storeScheduledCheck,
-  type CheckOutcome,
-} from './scheduledCheck';
+import { claimScheduledCheck, storeScheduledCheck } from './scheduledCheck';
 
 export interface ScheduledRunOptions {
   /** The maximum number of simultaneous insurer lookups. */
@@ -26,47 +20,6 @@ export const DEFAULT_RUN_OPTIONS: ScheduledRunOptions = {
   pageSize: 200,
   timeBudgetMs: 25 * 60 * 1000,
 };
-
-async function* takeUntil<T>(
-  items: AsyncIterable<T>,
-  shouldStop: () => boolean,
-): AsyncGenerator<T> {
-  for await (const item of items) {
-    if (shouldStop()) {
-      return;
-    }
-    yield item;
-  }
-}
-
-/** Maps the items that have no outcome yet. An exception becomes the outcome of that one item. */
-function runStage<Input extends { ref: { id: string } }, Output>(
-  items: AsyncIterable<Input | CheckOutcome>,
-  { concurrency, logger }: { concurrency: number; logger: Logger },
-  mapItem: (item: Input) => Promise<Output | CheckOutcome>,
-): AsyncIterable<Output | CheckOutcome> {
-  async function mapSafely(
-    item: Input | CheckOutcome,
-  ): Promise<Output | CheckOutcome> {
-    if (typeof item === 'string') {
-      return item;
-    }
-    try {
-      return await mapItem(item);
-    } catch (error) {
-      // A refusal means that the referral or its account was deleted during the run.
-      if (error instanceof RefusalError) {
-        return 'skipped';
-      }
-      logger.error('Scheduled check failed', {
-        referralId: item.ref.id,
-        cause: redactNumbers(String(error)),
-      });
-      return 'failed';
-    }
-  }
-  return pMapIterable(items, mapSafely, { concurrency, preserveOrder: false });
-}
 
 export async function checkDueReferrals(
   dependencies: Dependencies,
@@ -106,7 +59,7 @@ export async function checkDueReferrals(
     claimScheduledCheck(dependencies, snapshot.data().ownerId, snapshot.ref),
   );
   const lookups = runStage(claims, stageOptions, async claim => {
-    // After repeated errors a claim is still looked up: skipped, it would follow the same failures in every retry.
+    // Not isOpen: a claim skipped after repeated errors would be rescheduled behind the same failures in every run.
     if (circuitBreaker.isNewOutage()) {
       return 'skipped';
     }
@@ -125,7 +78,7 @@ export async function checkDueReferrals(
   logger.info('Scheduled run finished', {
     ...outcomeCounts,
     expired: expiredCount,
-    isInsurerDown: circuitBreaker.isOpen(),
+    isCircuitOpen: circuitBreaker.isOpen(),
     isTimeBudgetExceeded: isTimeBudgetExceeded(),
     elapsedMs: getElapsedMs(),
   });

@@ -4,7 +4,7 @@ import type { Dependencies } from '../dependencies';
 import type { ReferralDocument } from '../documents';
 import { storeCheckFailure, storeCheckSuccess } from '../referrals/checkResult';
 import {
-  getNextMorning,
+  getNextScheduleStart,
   hasAssignedStayEnded,
   isAttemptThrottled,
 } from '../referrals/checkSchedule';
@@ -19,7 +19,7 @@ const RETRY_DELAY_MS = HOUR_MS;
 
 export type CheckOutcome = 'checked' | 'completed' | 'skipped' | 'failed';
 
-export interface ClaimedCheck {
+interface ClaimedCheck {
   ref: ReferralReference;
   referral: ReferralDocument;
 }
@@ -47,7 +47,7 @@ export function claimScheduledCheck(
     }
     if (!user.autoCheck) {
       // The app writes autoCheck directly, so the referral stays scheduled in case it is turned on again.
-      transaction.update(ref, { nextCheckAt: getNextMorning(now) });
+      transaction.update(ref, { nextCheckAt: getNextScheduleStart(now) });
       return 'skipped';
     }
     if (isAttemptThrottled(referral, now)) {
@@ -85,7 +85,10 @@ export async function storeScheduledCheck(
   const lastError = result.error;
   const fields = isRetryable(lastError, referral.lastError)
     ? { lastError }
-    : { lastError, nextCheckAt: getNextMorning(dependencies.clock.getNow()) };
+    : {
+        lastError,
+        nextCheckAt: getNextScheduleStart(dependencies.clock.getNow()),
+      };
   await storeCheckFailure(referral.ownerId, ref, fields);
   return 'failed';
 }

@@ -7,6 +7,7 @@ import {
   seedTestReferral,
 } from '../../../dev/seed/seedTestAccount';
 import { LONG_FACILITY_NAME } from '../extremeValues';
+import { returnToList } from '../referralSteps';
 import type { Scenario, ScenarioContext } from '../scenario';
 
 const LONGEST_NICKNAME = 'Wiesława z Wrocławia';
@@ -22,11 +23,6 @@ async function openReviews({ preview, t }: ScenarioContext): Promise<void> {
 async function openMyReviews({ preview, t }: ScenarioContext): Promise<void> {
   await preview.pressButton(t('settings.title'));
   await preview.pressText(t('settings.myReviews'));
-}
-
-async function returnToList({ preview, t }: ScenarioContext): Promise<void> {
-  await preview.pressButton(t('common.back'));
-  await preview.pressButton(t('common.back'));
 }
 
 async function captureLoadStates(context: ScenarioContext): Promise<void> {

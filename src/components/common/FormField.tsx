@@ -41,7 +41,7 @@ export const inputStyles = StyleSheet.create({
     borderRadius: radius.control,
     backgroundColor: colors.surface,
   },
-  // The padding gives up what the thicker border takes, so the text does not shift.
+  // The padding decreases by the added border width, so the text does not shift.
   focused: {
     borderWidth: 2,
     borderColor: colors.primary,

@@ -15,7 +15,7 @@ interface OfflineBannerProps {
   lastCheckedAt: string | null;
 }
 
-/** Marks cached data while the device has no network or the server is out of reach. */
+/** Marks cached data while the device has no network or the server is unreachable. */
 export function OfflineBanner({
   lastCheckedAt,
 }: OfflineBannerProps): ReactNode {

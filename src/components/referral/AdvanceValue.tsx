@@ -5,6 +5,10 @@ import Svg, { Path } from 'react-native-svg';
 import { colors } from '../../styles/colors';
 import { spacing } from '../../styles/spacing';
 import type { TextVariant } from '../../styles/typography';
+import {
+  describeAdvance,
+  getAdvanceDirection,
+} from '../../utils/queueDescription';
 import { AppText } from '../common/AppText';
 
 export const ARROW_SIZE = 12;
@@ -26,19 +30,16 @@ export function AdvanceValue({
   variant,
 }: AdvanceValueProps): ReactNode {
   const { t } = useTranslation();
-  if (advance === 0) {
+  const direction = getAdvanceDirection(advance);
+  const label = describeAdvance(advance, t);
+  if (direction === null) {
     return (
-      <AppText
-        aria-label={t('advance.unchangedLabel')}
-        variant={variant}
-        color="textSecondary"
-      >
+      <AppText aria-label={label} variant={variant} color="textSecondary">
         {t('advance.unchanged')}
       </AppText>
     );
   }
 
-  const direction = advance > 0 ? 'forward' : 'back';
   const { color, arrowPath } = ADVANCE_APPEARANCE[direction];
   const count = Math.abs(advance);
   return (
@@ -46,11 +47,7 @@ export function AdvanceValue({
       <Svg width={ARROW_SIZE} height={ARROW_SIZE}>
         <Path d={arrowPath} fill={colors[color]} />
       </Svg>
-      <AppText
-        aria-label={t(`advance.${direction}Label`, { count })}
-        variant={variant}
-        color={color}
-      >
+      <AppText aria-label={label} variant={variant} color={color}>
         {t(`advance.${direction}`, { count })}
       </AppText>
     </View>

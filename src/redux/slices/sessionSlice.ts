@@ -2,8 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { clearDeviceData } from '../actions';
 import { setUserId } from './accountSlice';
 
-export type AccountStatus =
-  'active' | 'signInFailed' | 'deletionStarted' | 'notFound';
+type AccountStatus = 'active' | 'signInFailed' | 'deletionStarted' | 'notFound';
 
 interface SessionState {
   isOnline: boolean;

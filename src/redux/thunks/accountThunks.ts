@@ -8,7 +8,7 @@ import type { AppThunk } from '../store';
 import { assertIsOnline } from './preconditions';
 import { syncDeviceCopy } from './syncThunks';
 
-export function deleteAccount(): AppThunk {
+export function deleteAllData(): AppThunk {
   return async (dispatch, getState, services) => {
     const { firebase, storage, notifications, imageCapture } = services;
     assertIsOnline(getState());

@@ -61,7 +61,7 @@ function submitDraft(draft: Draft): AppThunk<Referral> {
 }
 
 /**
- * Resolves with the stored referral, or with null when the server was out of reach and a draft was kept.
+ * Resolves with the stored referral, or with null when the server was unreachable and a draft was kept.
  * A refusal rejects and leaves the drafts as they were.
  */
 export function addReferral(
@@ -95,7 +95,7 @@ export function addReferral(
 }
 
 /** Submits a stored draft, unless it is already in flight, and records the outcome on it. */
-export function resolveDraft(draftId: string): AppThunk {
+function submitStoredDraft(draftId: string): AppThunk {
   return async (dispatch, getState, { toast, i18n }) => {
     const { drafts, session } = getState();
     const draft = drafts.items.find(item => item.id === draftId);
@@ -126,7 +126,7 @@ export function resolveDraft(draftId: string): AppThunk {
 export function submitPendingDrafts(): AppThunk {
   return async (dispatch, getState) => {
     for (const draft of getState().drafts.items) {
-      await dispatch(resolveDraft(draft.id));
+      await dispatch(submitStoredDraft(draft.id));
     }
   };
 }

@@ -5,7 +5,7 @@ import { submitPendingDrafts } from './draftThunks';
 import { syncDeviceCopy } from './syncThunks';
 
 /** Postpones the retention deadline, with at most one write a day. */
-function recordVisit(): AppThunk {
+function updateLastSeenAtIfDue(): AppThunk {
   return async (_dispatch, getState, { firebase, clock }) => {
     const { userId, lastSeenAt } = getState().account;
     if (
@@ -31,7 +31,7 @@ export function syncInForeground(): AppThunk {
     if (isOnline && !hasSyncFailed && accountStatus === 'active') {
       await Promise.all([
         dispatch(submitPendingDrafts()),
-        dispatch(recordVisit()),
+        dispatch(updateLastSeenAtIfDue()),
       ]);
     }
   };

@@ -10,7 +10,6 @@ import {
 import {
   launchApp,
   restartDevice,
-  syncDevice,
 } from '../../../__tests__/support/testDevice';
 import {
   launchWithReferral,
@@ -33,7 +32,6 @@ it('offers to start again when the account no longer exists', async () => {
 
 it('appears when a request finds the account gone', async () => {
   const { device } = await launchWithReferral();
-  await syncDevice(device);
   await callFunction(device.firebase, 'deleteAllData', null);
 
   await submitReferral({ label: 'Dad', referralNumber: '12-26-04817-3' });

@@ -9,7 +9,7 @@ import { ErrorNotice } from '../../components/common/ErrorNotice';
 import { Screen } from '../../components/common/Screen';
 import { useOverlay } from '../../contexts/OverlayContext';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
-import { deleteAccount } from '../../redux/thunks/accountThunks';
+import { deleteAllData } from '../../redux/thunks/accountThunks';
 
 /** Shown when the sign-in fails, the account no longer exists, or its deletion was interrupted. */
 export function AccountClosedScreen(): ReactNode {
@@ -17,7 +17,7 @@ export function AccountClosedScreen(): ReactNode {
   const { openOverlay } = useOverlay();
   const dispatch = useAppDispatch();
   const accountStatus = useAppSelector(state => state.session.accountStatus);
-  const deletion = useMutation({ mutationFn: () => dispatch(deleteAccount()) });
+  const deletion = useMutation({ mutationFn: () => dispatch(deleteAllData()) });
   if (accountStatus === 'active') {
     return null;
   }
@@ -30,7 +30,7 @@ export function AccountClosedScreen(): ReactNode {
         title={t('accountClosed.confirmTitle')}
         message={t('accountClosed.confirmMessage')}
         confirmLabel={t('accountClosed.confirm')}
-        onConfirm={() => dispatch(deleteAccount())}
+        onConfirm={() => dispatch(deleteAllData())}
       />,
     );
   }

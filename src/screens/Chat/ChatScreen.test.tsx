@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import {
   launchAsMember,
@@ -13,6 +13,7 @@ import {
   runServerCheck,
 } from '../../../__tests__/support/referralData';
 import { updateDocument } from '../../../__tests__/support/serverData';
+import { captureTimeouts } from '../../../__tests__/support/timers';
 import {
   pressButton,
   setIsOnline,
@@ -62,9 +63,10 @@ it('shows the time and the nickname, or "former participant"', async () => {
 });
 
 it('starts each day with one separator', async () => {
-  const { roomId } = await launchAsMember();
-  const today = getRelativeDate(0);
-  for (const date of ['2025-05-20', getRelativeDate(-1), today, today]) {
+  const { device, roomId } = await launchAsMember();
+  const today = '2025-06-10';
+  device.clock.advanceTime(Date.parse(`${today}T12:00`) - Date.now());
+  for (const date of ['2025-05-20', '2025-06-09', today, today]) {
     const createdAt = new Date(`${date}T00:00`);
     await seedMessage(roomId, { body: 'Hello', createdAt });
   }
@@ -107,10 +109,14 @@ it('keeps loaded messages offline, and catches up on reconnection', async () => 
 
 it('shows "Needs connection" while the listeners are dropped on an online device', async () => {
   const { device, roomId } = await openEmptyRoom();
+  const fireTimeouts = captureTimeouts(8000);
 
   await disableNetwork(device.firebase.firestore);
 
-  expect(await screen.findByText('Needs connection')).toBeVisible();
+  await waitFor(() => {
+    fireTimeouts();
+    expect(screen.getByText('Needs connection')).toBeVisible();
+  });
   await seedMessage(roomId, { body: 'Meanwhile' });
   await enableNetwork(device.firebase.firestore);
   expect(await screen.findByText('Meanwhile')).toBeVisible();

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { waitForPendingWrites } from 'firebase/firestore';
 import { disableNetwork } from 'firebase/firestore';
 import {
   expectInputText,
@@ -8,6 +9,8 @@ import {
   setLastMessageAt,
 } from '../../../__tests__/support/chatData';
 import { interceptNextCommit } from '../../../__tests__/support/firestoreCommits';
+import { syncDevice } from '../../../__tests__/support/testDevice';
+import { captureTimeouts } from '../../../__tests__/support/timers';
 import {
   pressButton,
   setIsOnline,
@@ -43,16 +46,27 @@ it('sends the trimmed text and clears the input', async () => {
   expect(await readMessageBodies(roomId)).toEqual(['Hello']);
 });
 
-it('counts down near the limit, with an emoji as one character', async () => {
+it('shows no countdown far from the limit', async () => {
   await openEmptyRoom();
 
   await typeText('Message', 'a'.repeat(899));
+
   expect(screen.queryByText(/characters left/)).toBeNull();
-  await typeText('Message', '🙂'.repeat(990));
-  expect(screen.getByText('10 characters left')).toBeVisible();
-  await typeText('Message', 'a'.repeat(1001));
-  expect(screen.getByText('1 character too many')).toBeVisible();
 });
+
+it.each([
+  [990, '🙂', '10 characters left'],
+  [1001, 'a', '1 character too many'],
+])(
+  'counts %i times "%s" as %s',
+  async (characterCount, character, expectedText) => {
+    await openEmptyRoom();
+
+    await typeText('Message', character.repeat(characterCount));
+
+    expect(screen.getByText(expectedText)).toBeVisible();
+  },
+);
 
 it.each([
   ['Write a message first', ' \n'],
@@ -104,6 +118,8 @@ it('queues nothing offline, and keeps the text after reconnection', async () => 
   await sendText('Hello');
   await screen.findByText(NO_CONNECTION);
   setIsOnline(device, true);
+  await waitForPendingWrites(device.firebase.firestore);
+  await syncDevice(device);
 
   expect(await readMessageBodies(roomId)).toEqual([]);
   await expectInputText('Hello');
@@ -151,8 +167,10 @@ it('keeps text that was edited after a lost response, for a message of its own',
 
 it('clears the input and the error when the server finishes after the timeout', async () => {
   const { roomId } = await openEmptyRoom();
+  const fireTimeouts = captureTimeouts(15000);
   const commit = await startSuspendedSend('Hello');
-  await screen.findByText(/^This is taking too long/, {}, { timeout: 40000 });
+  fireTimeouts();
+  await screen.findByText(/^This is taking too long/);
   await expectInputText('Hello');
 
   commit.resumeRequest();

@@ -8,7 +8,7 @@ import { useServices } from '../../contexts/ServicesContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import type { Member } from '../../services/api/chatApi';
-import { DraftStatus } from './DraftStatus';
+import { MessageDraftStatus } from './MessageDraftStatus';
 import { MessageInput } from './MessageInput';
 import { getRestriction } from './restriction';
 import { useMessageDraft } from './useMessageDraft';
@@ -43,7 +43,7 @@ export function Composer({
   return (
     <>
       {restrictionMessage === undefined ? (
-        <DraftStatus draft={draft} />
+        <MessageDraftStatus draft={draft} />
       ) : (
         <Notice
           icon={Lock}

@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 import {
-  launchWithStay,
   openChat,
   seedMember,
   submitNickname,
@@ -10,7 +9,10 @@ import {
   runServerCheck,
 } from '../../../__tests__/support/referralData';
 import { updateDocument } from '../../../__tests__/support/serverData';
-import { pressButton } from '../../../__tests__/support/userActions';
+import {
+  launchWithStay,
+  pressButton,
+} from '../../../__tests__/support/userActions';
 import { getAppRuntime } from '../../appRuntime';
 import { setNickname } from '../../redux/slices/settingsSlice';
 
@@ -26,18 +28,26 @@ it('states the rules and that joining accepts them', async () => {
   expect(screen.getByText('Never send money')).toBeVisible();
 });
 
-it('suggests the nickname from Settings, and returns to the detail screen on Back', async () => {
+it('suggests the nickname from Settings', async () => {
   const { device } = await launchWithStay();
   getAppRuntime(device).store.dispatch(setNickname('Sosna'));
 
   await openChat();
 
   expect(await screen.findByLabelText('Nickname')).toHaveDisplayValue('Sosna');
+});
+
+it('returns to the detail screen on Back', async () => {
+  await launchWithStay();
+  await openChat();
+  await screen.findByLabelText('Nickname');
+
   await pressButton('Back');
+
   expect(await screen.findByText('Prepare for the stay')).toBeVisible();
 });
 
-it('opens the room, and makes the first nickname the default', async () => {
+it('makes the first nickname the default', async () => {
   await launchWithStay();
   await openChat();
 

@@ -10,6 +10,7 @@ import { NicknameField } from '../../components/community/NicknameField';
 import { useServices } from '../../contexts/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { selectNickname } from '../../redux/selectors';
 import { setNicknameIfEmpty } from '../../redux/slices/settingsSlice';
 import { syncDeviceCopy } from '../../redux/thunks/syncThunks';
 import { joinRoom } from '../../services/api/chatApi';
@@ -31,7 +32,7 @@ export function JoinForm({
   const { firebase } = useServices();
   const dispatch = useAppDispatch();
   const heading = useRoomHeading(referral);
-  const nickname = useAppSelector(state => state.settings.nickname);
+  const nickname = useAppSelector(selectNickname);
   const form = useSchemaForm({
     schema: joinRoomRequestSchema,
     initialValues: { referralId: referral.id, nickname },

@@ -19,7 +19,9 @@ export function MessageBubble({ item }: MessageBubbleProps): ReactNode {
   const time = useFormatter().formatTime(message.createdAt);
   const authorName = nickname ?? t('chat.formerParticipant');
   const options = useMessageOptions(message, authorName);
-  const openOptions = isOwn ? options.offerDeletion : options.offerModeration;
+  const openOptions = isOwn
+    ? options.confirmDeletion
+    : options.openModerationSheet;
 
   return (
     <Touchable

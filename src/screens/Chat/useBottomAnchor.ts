@@ -33,11 +33,13 @@ export function useBottomAnchor(items: MessageItem[]): BottomAnchor {
   const listRef = useRef<FlashListRef<MessageItem>>(null);
   const autoScrollDeadlineMsRef = useRef(0);
   // The `createdAt` of the newest message when the user scrolled up; null at the bottom.
-  const [lastSeenAt, setLastSeenAt] = useState<string | null>(null);
+  const [lastViewedCreatedAt, setLastViewedCreatedAt] = useState<string | null>(
+    null,
+  );
   const newestCreatedAt = items[items.length - 1]?.message.createdAt ?? null;
-  const isScrolledUp = lastSeenAt !== null;
+  const isScrolledUp = lastViewedCreatedAt !== null;
   const newItems = isScrolledUp
-    ? items.filter(item => item.message.createdAt > lastSeenAt)
+    ? items.filter(item => item.message.createdAt > lastViewedCreatedAt)
     : [];
 
   function isAutoScrolling(): boolean {
@@ -46,7 +48,7 @@ export function useBottomAnchor(items: MessageItem[]): BottomAnchor {
 
   function scrollToBottom(): void {
     autoScrollDeadlineMsRef.current = Date.now() + AUTO_SCROLL_DURATION_MS;
-    setLastSeenAt(null);
+    setLastViewedCreatedAt(null);
     listRef.current?.scrollToEnd({ animated: false });
   }
 
@@ -80,9 +82,9 @@ export function useBottomAnchor(items: MessageItem[]): BottomAnchor {
       const distanceDp =
         contentSize.height - contentOffset.y - layoutMeasurement.height;
       if (distanceDp <= BOTTOM_THRESHOLD_DP) {
-        setLastSeenAt(null);
+        setLastViewedCreatedAt(null);
       } else if (!isAutoScrolling()) {
-        setLastSeenAt(current => current ?? newestCreatedAt);
+        setLastViewedCreatedAt(current => current ?? newestCreatedAt);
       }
     },
   };

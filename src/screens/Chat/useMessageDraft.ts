@@ -16,7 +16,7 @@ import { selectIsOnline } from '../../redux/selectors';
 import { RequestError } from '../../services/api/failureReason';
 import { createMessageId, sendMessage } from '../../services/api/messageApi';
 
-interface DraftControls {
+interface MessageDraftControls {
   draft: MessageDraft;
   setText(text: string): void;
   sendDraft(): void;
@@ -25,7 +25,7 @@ interface DraftControls {
 export function useMessageDraft(
   roomId: string,
   messages: Message[],
-): DraftControls {
+): MessageDraftControls {
   const { firebase } = useServices();
   const userId = useUserId();
   const isOnline = useAppSelector(selectIsOnline);

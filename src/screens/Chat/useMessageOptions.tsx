@@ -8,8 +8,8 @@ import { getFailureReason } from '../../services/api/failureReason';
 import { deleteMessage } from '../../services/api/messageApi';
 
 interface MessageOptions {
-  offerDeletion(): void;
-  offerModeration(): void;
+  confirmDeletion(): void;
+  openModerationSheet(): void;
 }
 
 export function useMessageOptions(
@@ -34,7 +34,7 @@ export function useMessageOptions(
   }
 
   return {
-    offerDeletion() {
+    confirmDeletion() {
       if (!isInDeleteWindow(message, clock.getNow())) {
         toast.showMessage(t('chat.delete.tooLate'));
         return;
@@ -49,7 +49,7 @@ export function useMessageOptions(
         />,
       );
     },
-    offerModeration() {
+    openModerationSheet() {
       openOverlay(
         <ModerationSheet
           target={{ targetType: 'message', targetId, roomId }}

@@ -1,15 +1,18 @@
 import { screen } from '@testing-library/react-native';
 import {
   chooseRating,
-  launchWithFacility,
   openReviews,
   REVIEW_BODY,
   seedOwnReview,
 } from '../../../__tests__/support/reviewData';
-import { pressButton, typeText } from '../../../__tests__/support/userActions';
+import {
+  launchWithStay,
+  pressButton,
+  typeText,
+} from '../../../__tests__/support/userActions';
 
 async function openEditReview() {
-  const { device, referral } = await launchWithFacility();
+  const { device, referral } = await launchWithStay();
   await seedOwnReview(device, referral);
   await openReviews();
   await pressButton('Edit');

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import {
-  launchWithFacility,
   REVIEW_BODY,
   seedOwnReview,
 } from '../../../__tests__/support/reviewData';
 import { updateDocument } from '../../../__tests__/support/serverData';
 import { syncDevice } from '../../../__tests__/support/testDevice';
 import {
+  launchWithStay,
   pressButton,
   setIsOnline,
   typeText,
@@ -14,7 +14,7 @@ import {
 import { deleteReferral } from '../../services/api/referralApi';
 
 async function launchWithReview() {
-  const { device, referral } = await launchWithFacility();
+  const { device, referral } = await launchWithStay();
   return { device, referral, reviewId: await seedOwnReview(device, referral) };
 }
 

@@ -9,6 +9,7 @@ import { Notice } from '../../components/common/Notice';
 import { NicknameField } from '../../components/community/NicknameField';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { selectNickname } from '../../redux/selectors';
 import { setNickname } from '../../redux/slices/settingsSlice';
 import type { ScreenProps } from '../../routes/routes';
 
@@ -19,7 +20,7 @@ export function NicknameScreen({
 }: ScreenProps<'Nickname'>): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const nickname = useAppSelector(state => state.settings.nickname);
+  const nickname = useAppSelector(selectNickname);
   const form = useSchemaForm({
     schema: nicknameFormSchema,
     initialValues: { nickname },

@@ -6,14 +6,13 @@ import {
   countDaysBetween,
 } from '../../../domain/calendarDate';
 import { type Estimate, MAX_ESTIMATE_DAYS } from '../../../domain/estimate';
-import { DAYS_PER_WEEK } from '../../../domain/weeklyRate';
+import { DAYS_PER_WEEK, roundWeeklyRate } from '../../../domain/weeklyRate';
 import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useToday';
 import { colors } from '../../styles/colors';
 import { radius, spacing } from '../../styles/spacing';
-import { roundWeeklyRate } from '../../utils/queueDescription';
 
 interface RangeBoxProps {
   label: string;

@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import {
   failRequests,
-  interceptRequests,
   restoreNetwork,
+  suspendRequests,
 } from '../../../__tests__/support/network';
 import { registerAtInsurer } from '../../../__tests__/support/referralData';
 import {
@@ -133,10 +133,7 @@ describe('interrupted add', () => {
   it('completes at the next launch when the app is killed', async () => {
     const device = await createSignedInDevice();
     launchApp(device);
-    const addRequests = interceptRequests(
-      '/addReferral',
-      () => new Promise(() => {}),
-    );
+    const addRequests = suspendRequests('/addReferral');
     await submitReferral({ referralNumber: '12-26-04817-3' });
     await waitFor(() => expect(addRequests).toHaveBeenCalled());
     restoreNetwork();
@@ -151,10 +148,7 @@ describe('interrupted add', () => {
     launchApp(device);
     await screen.findByText('Add your first referral');
     const fireTimeouts = captureTimeouts(35000);
-    const addRequests = interceptRequests(
-      '/addReferral',
-      () => new Promise(() => {}),
-    );
+    const addRequests = suspendRequests('/addReferral');
     await submitReferral({ label: 'Mum', referralNumber: '12-26-04817-3' });
     await waitFor(() => expect(addRequests).toHaveBeenCalled());
     fireTimeouts();

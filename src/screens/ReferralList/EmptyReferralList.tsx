@@ -15,7 +15,7 @@ interface EmptyReferralListProps {
   onAdd(): void;
 }
 
-/** Tells an account without referrals from one whose referrals have not been loaded. */
+/** Distinguishes an account without referrals from one whose referrals have not been loaded. */
 export function EmptyReferralList({
   onAdd,
 }: EmptyReferralListProps): ReactNode {

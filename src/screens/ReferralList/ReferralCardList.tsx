@@ -43,11 +43,11 @@ export function ReferralCardList({ items }: ReferralCardListProps): ReactNode {
     onError: showErrorToast,
   });
   // RefreshControl resets itself unless `refreshing` changes in the same update as the gesture.
-  const [isPulled, setIsPulled] = useState(false);
+  const [isRefreshing, setIsRefreshing] = useState(false);
 
-  function handlePull(): void {
-    setIsPulled(true);
-    check.mutate(undefined, { onSettled: () => setIsPulled(false) });
+  function handleRefresh(): void {
+    setIsRefreshing(true);
+    check.mutate(undefined, { onSettled: () => setIsRefreshing(false) });
   }
 
   return (
@@ -61,8 +61,8 @@ export function ReferralCardList({ items }: ReferralCardListProps): ReactNode {
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={
         <RefreshControl
-          refreshing={isPulled}
-          onRefresh={handlePull}
+          refreshing={isRefreshing}
+          onRefresh={handleRefresh}
           colors={[colors.primary]}
           tintColor={colors.primary}
         />

@@ -1,19 +1,21 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { QueryDocumentSnapshot } from 'firebase/firestore';
 import {
-  launchWithFacility,
   openReviews,
   seedOtherReview,
 } from '../../../__tests__/support/reviewData';
 import { updateDocument } from '../../../__tests__/support/serverData';
-import { pressButton } from '../../../__tests__/support/userActions';
+import {
+  launchWithStay,
+  pressButton,
+} from '../../../__tests__/support/userActions';
 
 // The height that FlashList's Jest setup reports for every item.
 const ITEM_HEIGHT = 100;
 
 /** Every review has the same `createdAt`. */
 async function launchWithReviews(reviewCount) {
-  const { referral } = await launchWithFacility();
+  const { referral } = await launchWithStay();
   await Promise.all(
     Array.from({ length: reviewCount }, (_, index) =>
       seedOtherReview(referral, { nickname: `Guest ${index}` }),

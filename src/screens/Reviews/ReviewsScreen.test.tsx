@@ -8,7 +8,6 @@ import {
   runServerCheck,
 } from '../../../__tests__/support/referralData';
 import {
-  launchWithFacility,
   openReviews,
   REVIEW_BODY,
   seedOtherReview,
@@ -21,12 +20,13 @@ import {
 import { syncDevice } from '../../../__tests__/support/testDevice';
 import {
   expectToast,
+  launchWithStay,
   pressButton,
   setIsOnline,
 } from '../../../__tests__/support/userActions';
 
 it('shows a skeleton, then the empty state with Write review', async () => {
-  await launchWithFacility();
+  await launchWithStay();
 
   await openReviews();
 
@@ -36,7 +36,7 @@ it('shows a skeleton, then the empty state with Write review', async () => {
 });
 
 it('leaves hidden reviews out of the list, the average and the distribution', async () => {
-  const { referral } = await launchWithFacility();
+  const { referral } = await launchWithStay();
   await Promise.all(
     [5, 5, 3].map(rating => seedOtherReview(referral, { rating })),
   );
@@ -54,7 +54,7 @@ it('leaves hidden reviews out of the list, the average and the distribution', as
 });
 
 it("lists the user's own review once, before a newer one", async () => {
-  const { device, referral } = await launchWithFacility();
+  const { device, referral } = await launchWithStay();
   await seedOwnReview(device, referral);
   await seedOtherReview(referral, { createdAt: new Date() });
 
@@ -68,7 +68,7 @@ it("lists the user's own review once, before a newer one", async () => {
 });
 
 it('tells the author that their review is hidden', async () => {
-  const { device, referral } = await launchWithFacility();
+  const { device, referral } = await launchWithStay();
   const reviewId = await seedOwnReview(device, referral);
   await updateDocument(`reviews/${reviewId}`, { hidden: true });
 
@@ -80,7 +80,7 @@ it('tells the author that their review is hidden', async () => {
 });
 
 it('explains a ban instead of offering Write review', async () => {
-  const { referral } = await launchWithFacility();
+  const { referral } = await launchWithStay();
   await seedOtherReview(referral);
   await updateDocument(`users/${referral.ownerId}`, { banned: true });
 
@@ -91,7 +91,7 @@ it('explains a ban instead of offering Write review', async () => {
 });
 
 it('lets a returned referral read but not write', async () => {
-  const { device, referral } = await launchWithFacility();
+  const { device, referral } = await launchWithStay();
   await seedOtherReview(referral);
   await updateDocument(`referrals/${referral.id}`, { status: 'returned' });
   await syncDevice(device);
@@ -103,7 +103,7 @@ it('lets a returned referral read but not write', async () => {
 });
 
 it('says so when the referral loses its facility', async () => {
-  const { device, referral } = await launchWithFacility();
+  const { device, referral } = await launchWithStay();
   await openReviews();
 
   await runServerCheck(device, referral, QUEUED_RECORD);
@@ -113,7 +113,7 @@ it('says so when the referral loses its facility', async () => {
 });
 
 it('needs a connection, and reloads when it returns', async () => {
-  const { device, referral } = await launchWithFacility();
+  const { device, referral } = await launchWithStay();
   await openReviews();
   await screen.findByText('No reviews yet');
 
@@ -127,7 +127,7 @@ it('needs a connection, and reloads when it returns', async () => {
 });
 
 it('explains a failed load, and loads again on request', async () => {
-  const { referral } = await launchWithFacility();
+  const { referral } = await launchWithStay();
   const userPath = `users/${referral.ownerId}`;
   await updateDocument(userPath, { facilityIds: [] });
 
@@ -140,7 +140,7 @@ it('explains a failed load, and loads again on request', async () => {
 });
 
 it('reports a review with a reason', async () => {
-  const { device, referral } = await launchWithFacility();
+  const { device, referral } = await launchWithStay();
   const reviewId = await seedOtherReview(referral);
   await openReviews();
 
@@ -156,7 +156,7 @@ it('reports a review with a reason', async () => {
 });
 
 it("hides a blocked user's review", async () => {
-  const { referral } = await launchWithFacility();
+  const { referral } = await launchWithStay();
   await seedOtherReview(referral);
   await openReviews();
 
@@ -170,7 +170,7 @@ it("hides a blocked user's review", async () => {
 });
 
 it('updates the average and offers Write review after a deletion', async () => {
-  const { device, referral } = await launchWithFacility();
+  const { device, referral } = await launchWithStay();
   await seedOwnReview(device, referral);
   await seedOtherReview(referral, { rating: 2 });
   await openReviews();
@@ -184,7 +184,7 @@ it('updates the average and offers Write review after a deletion', async () => {
 });
 
 it('explains a failed deletion and allows another attempt', async () => {
-  const { device, referral } = await launchWithFacility();
+  const { device, referral } = await launchWithStay();
   await seedOwnReview(device, referral);
   await openReviews();
   failRequests('/deleteReview');

@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import {
   createAssignedRecord,
+  MOVED_RECORD,
   QUEUED_RECORD,
   runServerCheck,
 } from '../../../__tests__/support/referralData';
@@ -17,8 +18,6 @@ import {
   returnToForeground,
 } from '../../../__tests__/support/userActions';
 import { runBackgroundSync } from '../../backgroundSync';
-
-const MOVED_RECORD = { ...QUEUED_RECORD, queuePosition: 1800 };
 
 async function launchWithNotifications(options) {
   const launch = await launchWithReferral(options);

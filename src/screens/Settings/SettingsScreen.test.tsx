@@ -1,7 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
-  interceptRequests,
+  dropResponses,
   restoreNetwork,
+  suspendRequests,
 } from '../../../__tests__/support/network';
 import { readDocument } from '../../../__tests__/support/serverData';
 import {
@@ -90,7 +91,7 @@ describe('Delete all my data', () => {
 
   it('shows progress', async () => {
     await launchWithReferral();
-    interceptRequests('/deleteAllData', () => new Promise(() => {}));
+    suspendRequests('/deleteAllData');
 
     await confirmDeletion();
 
@@ -121,10 +122,7 @@ describe('Delete all my data', () => {
 
   it('completes when repeated after its response was lost', async () => {
     await launchWithReferral();
-    interceptRequests('/deleteAllData', async forwardRequest => {
-      await forwardRequest();
-      throw new TypeError('Network request failed');
-    });
+    dropResponses('/deleteAllData');
     await confirmDeletion();
     await screen.findByText(/^Could not connect/);
     restoreNetwork();

@@ -20,7 +20,8 @@ import { ScrollContent } from '../../components/common/ScrollContent';
 import { Touchable } from '../../components/common/Touchable';
 import { useOverlay } from '../../contexts/OverlayContext';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
-import { deleteAccount } from '../../redux/thunks/accountThunks';
+import { selectNickname } from '../../redux/selectors';
+import { deleteAllData } from '../../redux/thunks/accountThunks';
 import type { ScreenProps } from '../../routes/routes';
 import { spacing } from '../../styles/spacing';
 import {
@@ -37,7 +38,7 @@ export function SettingsScreen({
   const { t, i18n } = useTranslation();
   const { openOverlay } = useOverlay();
   const dispatch = useAppDispatch();
-  const nickname = useAppSelector(state => state.settings.nickname);
+  const nickname = useAppSelector(selectNickname);
 
   function confirmDeletion(): void {
     openOverlay(
@@ -46,7 +47,7 @@ export function SettingsScreen({
         message={t('deleteAll.message')}
         confirmLabel={t('deleteAll.confirm')}
         progressLabel={t('common.deleting')}
-        onConfirm={() => dispatch(deleteAccount())}
+        onConfirm={() => dispatch(deleteAllData())}
       />,
     );
   }

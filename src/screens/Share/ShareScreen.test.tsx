@@ -91,7 +91,7 @@ describe('card', () => {
     expect(await readCardText()).toContain('No change since last week');
   });
 
-  it('shows and describes a move back and a distant estimate', async () => {
+  it('draws the figures of a queue that moves back', async () => {
     await openReferralWithHistory([
       ['2025-03-03', 28950],
       ['2025-03-17', 28760],
@@ -184,7 +184,7 @@ describe('share sheet', () => {
     ['imageCapture', 'captureView'],
     ['shareSheet', 'shareImage'],
   ])(
-    'shows and reports a failure of %s, and opens on retry',
+    'opens on a retry after a failure of %s',
     async (serviceName, methodName) => {
       const { device } = await openDetail();
       const error = new Error(`${methodName} failed`);
@@ -199,8 +199,19 @@ describe('share sheet', () => {
 
       await waitForIdleButton();
       expect(device.shareSheet.shareImage).toHaveBeenCalledTimes(1);
-      expect(device.crashReporter.reportError).toHaveBeenCalledWith(error);
       expect(screen.queryByText('Could not share the picture')).toBeNull();
     },
   );
+
+  it('reports a failed capture', async () => {
+    const { device } = await openDetail();
+    const error = new Error('captureView failed');
+    device.imageCapture.captureView.mockRejectedValueOnce(error);
+
+    await openCard();
+
+    await waitFor(() =>
+      expect(device.crashReporter.reportError).toHaveBeenCalledWith(error),
+    );
+  });
 });

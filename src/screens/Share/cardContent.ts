@@ -9,8 +9,10 @@ import { getActivePosition } from '../../../domain/waiting';
 import type { Formatter } from '../../utils/formatter';
 import { toLocalDate } from '../../utils/localDate';
 import {
+  describeAdvance,
   describeChangePeriod,
   describeEstimatedDate,
+  getAdvanceDirection,
 } from '../../utils/queueDescription';
 import {
   describeFacility,
@@ -60,18 +62,16 @@ function createChangeFigure(
   if (change === null) {
     return null;
   }
-  const caption = describeChangePeriod(change, t, formatter);
-  if (change.advance === 0) {
-    const value = t('advance.unchangedLabel');
-    return { direction: null, value, accessibilityValue: value, caption };
-  }
-  const direction = change.advance > 0 ? 'forward' : 'back';
-  const count = Math.abs(change.advance);
+  const direction = getAdvanceDirection(change.advance);
+  const accessibilityValue = describeAdvance(change.advance, t);
   return {
     direction,
-    value: t(`advance.${direction}`, { count }),
-    accessibilityValue: t(`advance.${direction}Label`, { count }),
-    caption,
+    value:
+      direction === null
+        ? accessibilityValue
+        : t(`advance.${direction}`, { count: Math.abs(change.advance) }),
+    accessibilityValue,
+    caption: describeChangePeriod(change, t, formatter),
   };
 }
 

@@ -2,7 +2,7 @@ import { type ReactNode, useRef } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import { layout } from '../../styles/layout';
 
-const MIN_DRAG_DISTANCE = 6;
+const MIN_DRAG_DISTANCE_DP = 6;
 
 interface ChartTouchAreaProps {
   /** `x` is measured from the left edge of the area. */
@@ -24,7 +24,7 @@ export function ChartTouchArea({ onSelect }: ChartTouchAreaProps): ReactNode {
   function isHorizontalDrag({ nativeEvent }: GestureResponderEvent): boolean {
     const distanceX = Math.abs(nativeEvent.pageX - touchStart.current.pageX);
     const distanceY = Math.abs(nativeEvent.pageY - touchStart.current.pageY);
-    return distanceX > Math.max(distanceY, MIN_DRAG_DISTANCE);
+    return distanceX > Math.max(distanceY, MIN_DRAG_DISTANCE_DP);
   }
 
   // On Android, locationX is relative to whichever view is under the finger, so pageX is used.

@@ -8,7 +8,7 @@ import {
 } from '../../../domain/statistics';
 import { PeriodTableHeader } from './PeriodTableHeader';
 import { PeriodTableRow } from './PeriodTableRow';
-import { MIN_FULL_TABLE_WIDTH } from './tableStyles';
+import { MIN_FULL_TABLE_WIDTH_DP } from './tableStyles';
 
 interface YearSection {
   year: number;
@@ -40,7 +40,7 @@ export function PeriodTable({
   header,
 }: PeriodTableProps): ReactNode {
   const { width, fontScale } = useWindowDimensions();
-  const isCompact = width / fontScale < MIN_FULL_TABLE_WIDTH;
+  const isCompact = width / fontScale < MIN_FULL_TABLE_WIDTH_DP;
   const sections = useMemo(
     () => groupRowsByYear(calculatePeriodRows(readings, period).reverse()),
     [readings, period],

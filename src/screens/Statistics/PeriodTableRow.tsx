@@ -22,22 +22,32 @@ interface CellsProps {
 
 function FullCells({ row, title }: CellsProps): ReactNode {
   const { t } = useTranslation();
+  const color = row.hasReading ? 'text' : 'textSecondary';
   return (
     <View style={tableStyles.columns}>
-      <AppText style={layout.fill}>{title}</AppText>
-      {row.isChecked ? (
-        <>
-          <AppText style={tableStyles.startColumn}>{row.startPosition}</AppText>
-          <AppText style={tableStyles.endColumn}>{row.endPosition}</AppText>
-          <View style={tableStyles.advanceColumn}>
-            <AdvanceValue advance={row.advance} variant="bodyStrong" />
-          </View>
-        </>
-      ) : (
-        <AppText variant="secondary" color="textSecondary">
-          {t('statistics.notChecked')}
-        </AppText>
-      )}
+      <AppText color={color} style={layout.fill}>
+        {title}
+      </AppText>
+      <AppText color={color} style={tableStyles.startColumn}>
+        {row.startPosition}
+      </AppText>
+      <AppText color={color} style={tableStyles.endColumn}>
+        {row.endPosition}
+      </AppText>
+      <View style={tableStyles.advanceColumn}>
+        {row.hasReading ? (
+          <AdvanceValue advance={row.advance} variant="bodyStrong" />
+        ) : (
+          <AppText
+            variant="secondary"
+            color={color}
+            align="right"
+            style={styles.note}
+          >
+            {t('statistics.notChecked')}
+          </AppText>
+        )}
+      </View>
     </View>
   );
 }
@@ -48,14 +58,16 @@ function CompactCells({ row, title }: CellsProps): ReactNode {
     <>
       <View style={layout.spreadRow}>
         <AppText style={layout.shrink}>{title}</AppText>
-        {row.isChecked && (
+        {row.hasReading && (
           <View style={styles.compactAdvance}>
             <AdvanceValue advance={row.advance} variant="bodyStrong" />
           </View>
         )}
       </View>
       <AppText variant="secondary" color="textSecondary">
-        {row.isChecked ? describePositions(row, t) : t('statistics.notChecked')}
+        {row.hasReading
+          ? describePositions(row, t)
+          : t('statistics.notChecked')}
       </AppText>
     </>
   );
@@ -100,5 +112,6 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: radius.card,
     borderBottomRightRadius: radius.card,
   },
+  note: { paddingLeft: spacing.sm },
   compactAdvance: { marginLeft: 'auto' },
 });

@@ -3,7 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Reading } from '../../../domain/reading';
 import type { Referral } from '../../../domain/referral';
-import { calculateSummary, type Period } from '../../../domain/statistics';
+import {
+  calculateAdvanceSummary,
+  type Period,
+} from '../../../domain/statistics';
 import { Tabs } from '../../components/common/Tabs';
 import { spacing } from '../../styles/spacing';
 import { ChartCard } from './ChartCard';
@@ -23,7 +26,7 @@ export function StatisticsContent({
 }: StatisticsContentProps): ReactNode {
   const { t } = useTranslation();
   const [period, setPeriod] = useState<Period>('week');
-  const summary = calculateSummary(readings);
+  const summary = calculateAdvanceSummary(readings);
   const series = useMemo(
     () => selectChartSeries(readings, period),
     [readings, period],

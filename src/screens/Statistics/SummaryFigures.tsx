@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Summary } from '../../../domain/statistics';
+import type { AdvanceSummary } from '../../../domain/statistics';
+import { roundWeeklyRate } from '../../../domain/weeklyRate';
 import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
 import { ADVANCE_APPEARANCE } from '../../components/referral/AdvanceValue';
 import { useFormatter } from '../../hooks/useFormatter';
 import { spacing } from '../../styles/spacing';
-import { roundWeeklyRate } from '../../utils/queueDescription';
 
 interface FigureValueProps {
   /** Null while the history is too short. */
@@ -53,7 +53,7 @@ function Figure({ label, advance }: FigureProps): ReactNode {
 }
 
 interface SummaryFiguresProps {
-  summary: Summary;
+  summary: AdvanceSummary;
 }
 
 export function SummaryFigures({ summary }: SummaryFiguresProps): ReactNode {

@@ -5,7 +5,7 @@ import {
   readingsArbitrary,
 } from '../../../__tests__/support/readingFixtures';
 import { createQueueHistory } from '../../../dev/seed/queueHistory';
-import { calculateSummary } from '../../../domain/statistics';
+import { calculateAdvanceSummary } from '../../../domain/statistics';
 import { calculateChartGeometry } from './chartGeometry';
 import { selectChartSeries } from './chartSeries';
 
@@ -83,7 +83,7 @@ it('puts the date ticks of 1000 readings on a few month starts', () => {
 
 it('keeps the ticks whole and the points ordered inside the plot for any history', () => {
   const property = fc.property(readingsArbitrary, readings => {
-    fc.pre(calculateSummary(readings) !== null);
+    fc.pre(calculateAdvanceSummary(readings) !== null);
 
     const geometry = calculateGeometry(readings);
 

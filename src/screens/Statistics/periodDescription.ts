@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import moment from 'moment';
 import type { Period, PeriodRow } from '../../../domain/statistics';
 import type { Formatter } from '../../utils/formatter';
+import { describeAdvance } from '../../utils/queueDescription';
 
 /** A week omits its year, which the table header shows, unless it spans two. */
 export function describePeriod(
@@ -22,14 +23,6 @@ export function describePeriod(
   return `${startText}–${formatter.formatDayAndMonth(periodEnd)}`;
 }
 
-function describeAdvance(advance: number, t: TFunction): string {
-  if (advance === 0) {
-    return t('advance.unchangedLabel');
-  }
-  const direction = advance > 0 ? 'forward' : 'back';
-  return t(`advance.${direction}Label`, { count: Math.abs(advance) });
-}
-
 /** Returns the whole row as one screen reader label. */
 export function describeRow(
   row: PeriodRow,
@@ -41,7 +34,7 @@ export function describeRow(
     period === 'month'
       ? formatter.formatMonth(row.periodStart)
       : formatter.formatDateRange(row.periodStart, row.periodEnd);
-  if (!row.isChecked) {
+  if (!row.hasReading) {
     return `${dates}. ${t('statistics.notChecked')}`;
   }
   return `${dates}. ${describePositions(row, t)}. ${describeAdvance(row.advance, t)}`;

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { MIN_TOUCH_SIZE, spacing } from '../../styles/spacing';
 
 /** Below this window width, divided by the font scale, the four columns do not fit. */
-export const MIN_FULL_TABLE_WIDTH = 375;
+export const MIN_FULL_TABLE_WIDTH_DP = 375;
 
 export const tableStyles = StyleSheet.create({
   row: {

@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import {
   failRequests,
-  interceptRequests,
   restoreNetwork,
+  suspendRequests,
 } from '../../../__tests__/support/network';
 import { seedReferral } from '../../../__tests__/support/referralData';
 import {
@@ -51,10 +51,7 @@ it('offers a retry and signs nobody in when sign-in fails', async () => {
 
 it('offers a retry when sign-in is slow', async () => {
   launchApp(createDevice());
-  const signUpRequests = interceptRequests(
-    'accounts:signUp',
-    () => new Promise(() => {}),
-  );
+  const signUpRequests = suspendRequests('accounts:signUp');
   const fireTimeouts = captureTimeouts(15000);
   await pressButton('Start');
   await waitFor(() => expect(signUpRequests).toHaveBeenCalled());

@@ -1,22 +1,24 @@
 import { screen } from '@testing-library/react-native';
 import {
+  dropResponses,
   failRequests,
-  interceptRequests,
   restoreNetwork,
 } from '../../../__tests__/support/network';
 import { seedReferral } from '../../../__tests__/support/referralData';
 import {
   fillReviewForm,
-  launchWithFacility,
   openReviews,
   REVIEW_BODY,
   seedOwnReview,
 } from '../../../__tests__/support/reviewData';
 import { syncDevice } from '../../../__tests__/support/testDevice';
-import { pressButton } from '../../../__tests__/support/userActions';
+import {
+  launchWithStay,
+  pressButton,
+} from '../../../__tests__/support/userActions';
 
 it('shows an error beside each empty field', async () => {
-  await launchWithFacility();
+  await launchWithStay();
   await openReviews();
   await pressButton('Write review');
 
@@ -28,7 +30,7 @@ it('shows an error beside each empty field', async () => {
 });
 
 it('counts an emoji once and ignores surrounding spaces', async () => {
-  await launchWithFacility();
+  await launchWithStay();
   await openReviews();
 
   await fillReviewForm({ body: '  Super 👍  ' });
@@ -37,7 +39,7 @@ it('counts an emoji once and ignores surrounding spaces', async () => {
 });
 
 it('refuses an oversized text without truncating it', async () => {
-  await launchWithFacility();
+  await launchWithStay();
   await openReviews();
 
   await fillReviewForm({ body: 'a'.repeat(2001) });
@@ -48,7 +50,7 @@ it('refuses an oversized text without truncating it', async () => {
 });
 
 it('labels a review that is written before the stay', async () => {
-  await launchWithFacility();
+  await launchWithStay();
   await openReviews();
 
   await fillReviewForm();
@@ -58,7 +60,7 @@ it('labels a review that is written before the stay', async () => {
 });
 
 it('shows no stay month for a stay without dates', async () => {
-  await launchWithFacility({
+  await launchWithStay({
     stayStart: null,
     stayEnd: null,
     referralType: 'outpatient',
@@ -73,7 +75,7 @@ it('shows no stay month for a stay without dates', async () => {
 });
 
 it('suggests the first nickname for the next review', async () => {
-  await launchWithFacility();
+  await launchWithStay();
   await openReviews();
   await fillReviewForm({ nickname: ' Jodła ' });
   await pressButton('Save');
@@ -86,7 +88,7 @@ it('suggests the first nickname for the next review', async () => {
 });
 
 it("accepts a review for each of a couple's referrals", async () => {
-  const { device, referral, record } = await launchWithFacility();
+  const { device, referral, record } = await launchWithStay();
   await seedOwnReview(device, referral);
   await seedReferral(device, { label: 'Dad', record });
   await syncDevice(device);
@@ -100,7 +102,7 @@ it("accepts a review for each of a couple's referrals", async () => {
 });
 
 it('asks before leaving with unsaved text', async () => {
-  await launchWithFacility();
+  await launchWithStay();
   await openReviews();
   await fillReviewForm();
 
@@ -111,7 +113,7 @@ it('asks before leaving with unsaved text', async () => {
 });
 
 it('keeps the input after a failed save, for another attempt', async () => {
-  await launchWithFacility();
+  await launchWithStay();
   await openReviews();
   await fillReviewForm();
   failRequests('/createReview');
@@ -125,13 +127,10 @@ it('keeps the input after a failed save, for another attempt', async () => {
 });
 
 it('lists a saved review whose response was lost', async () => {
-  await launchWithFacility();
+  await launchWithStay();
   await openReviews();
   await fillReviewForm();
-  interceptRequests('/createReview', async forwardRequest => {
-    await forwardRequest();
-    throw new TypeError('Network request failed');
-  });
+  dropResponses('/createReview');
   await pressButton('Save');
   await screen.findByText(/^Could not connect/);
 

@@ -9,6 +9,7 @@ import { ReviewFields } from '../../components/reviews/ReviewFields';
 import { useServices } from '../../contexts/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useReviewForm } from '../../hooks/useReviewForm';
+import { selectNickname } from '../../redux/selectors';
 import { setNicknameIfEmpty } from '../../redux/slices/settingsSlice';
 import type { ReferralScreenProps } from '../../routes/withReferral';
 import { createReview } from '../../services/api/reviewApi';
@@ -21,7 +22,7 @@ export function WriteReviewScreen({
   const { t } = useTranslation();
   const { firebase } = useServices();
   const dispatch = useAppDispatch();
-  const nickname = useAppSelector(state => state.settings.nickname);
+  const nickname = useAppSelector(selectNickname);
   const form = useReviewForm({
     schema: reviewFormSchema,
     initialValues: { rating: 0, body: '', nickname },

@@ -1,7 +1,7 @@
 import { getReactNativePersistence, type Persistence } from 'firebase/auth';
 import type { KeyValueStorage } from '../AppServices';
 
-// The SDK appends the API key, so replacing that key would sign every user out for good.
+// The SDK appends the API key, so replacing that key would sign every user out permanently.
 const SIGN_IN_KEY = 'firebase:authUser';
 
 function getStorageKey(sdkKey: string): string {

@@ -1,9 +1,10 @@
 import { httpsCallable } from 'firebase/functions';
 import type { CallableRequests } from '../../../domain/callableApi';
+import { LOOKUP_TIMEOUT_MS } from '../../../domain/checkPolicy';
 import type { FirebaseClients } from './firebaseClients';
 
-// Allows for a cold start on top of the insurer's 20 s.
-const CALLABLE_TIMEOUT_MS = 35 * 1000;
+const COLD_START_MARGIN_MS = 15 * 1000;
+const CALLABLE_TIMEOUT_MS = LOOKUP_TIMEOUT_MS + COLD_START_MARGIN_MS;
 
 /** Calls a Cloud Function. The caller parses the response with a schema. */
 export async function callFunction<Name extends keyof CallableRequests>(

@@ -19,9 +19,10 @@ it('shortens an oversized error to a report that the server accepts', async () =
 
 it('resolves when the report cannot be delivered', async () => {
   const device = await createSignedInDevice();
-  failRequests('/reportCrash');
+  const crashRequests = failRequests('/reportCrash');
 
   await expect(
     createCrashReporter(device.firebase).reportError('failure'),
   ).resolves.toBeUndefined();
+  expect(crashRequests).toHaveBeenCalledTimes(1);
 });

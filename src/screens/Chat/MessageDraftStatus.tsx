@@ -9,15 +9,16 @@ import { AppText } from '../../components/common/AppText';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { getFailureReason } from '../../services/api/failureReason';
 import type { ColorName } from '../../styles/colors';
-import { getErrorMessage } from '../../utils/errorMessage';
+import {
+  getErrorMessage,
+  getValidationMessage,
+} from '../../utils/errorMessage';
 
 const COUNTDOWN_CHARACTER_COUNT = 100;
 
 function describeSendError(error: Error, t: TFunction): string {
   if (error instanceof z.ZodError) {
-    return t(`validation.${error.issues[0]?.message}`, {
-      defaultValue: t('errors.invalidInput'),
-    });
+    return getValidationMessage(error.issues[0]?.message, t);
   }
   // Firestore gives no reason. A ban, a closed room and a lost membership have their own states, which leaves the rate limit.
   if (getFailureReason(error) === 'permissionDenied') {
@@ -26,7 +27,7 @@ function describeSendError(error: Error, t: TFunction): string {
   return getErrorMessage(error, t);
 }
 
-function describeDraft(
+function describeMessageDraft(
   draft: MessageDraft,
   t: TFunction,
 ): { text: string; color: ColorName } | null {
@@ -49,14 +50,16 @@ function describeDraft(
   return null;
 }
 
-interface DraftStatusProps {
+interface MessageDraftStatusProps {
   draft: MessageDraft;
 }
 
 /** The line above the input: the outcome of the last send, or the countdown to the length limit. */
-export function DraftStatus({ draft }: DraftStatusProps): ReactNode {
+export function MessageDraftStatus({
+  draft,
+}: MessageDraftStatusProps): ReactNode {
   const { t } = useTranslation();
-  const status = describeDraft(draft, t);
+  const status = describeMessageDraft(draft, t);
   const hasSendOutcome = draft.error !== null || draft.isEarlierVersionSent;
   useAnnouncement(hasSendOutcome ? status?.text : undefined);
   return (
