@@ -46,6 +46,9 @@ const ACCEPTANCE_TESTS = ['<rootDir>/__tests__/acceptance/**/*.test.tsx'];
 
 module.exports = {
   testTimeout: 60000,
+  // All workers share one set of emulators, and much of their time is spent waiting for them.
+  maxWorkers: 2,
+  workerIdleMemoryLimit: '1GB',
   projects: [
     createNodeProject('unit', [
       '<rootDir>/(domain|functions|dev|scripts)/**/*.test.ts',

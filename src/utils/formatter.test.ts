@@ -19,3 +19,9 @@ it('names both years of a range that crosses New Year', () => {
     createFormatter('en').formatDateRange('2026-12-20', '2027-01-10'),
   ).toBe('20 Dec 2026 – 10 Jan 2027');
 });
+
+it('puts the months of a Polish stay in the genitive', () => {
+  expect(polishFormatter.formatStayRange('2027-02-09', '2027-03-02')).toBe(
+    '9 lutego – 2 marca 2027',
+  );
+});

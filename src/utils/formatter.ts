@@ -51,11 +51,7 @@ export function createFormatter(language: string): Formatter {
     formatDateRange: (startDate, endDate) =>
       formatRange(startDate, endDate, 'D MMM'),
     formatStayRange: (startDate, endDate) =>
-      formatRange(
-        startDate,
-        endDate,
-        language === 'pl' ? 'D\u00a0MMMM' : 'D MMM',
-      ),
+      formatRange(startDate, endDate, language === 'pl' ? 'D MMMM' : 'D MMM'),
     formatTime: instant => formatDate(instant, 'HH:mm'),
     formatNumber: (value, options) =>
       value.toLocaleString(language, { useGrouping: false, ...options }),

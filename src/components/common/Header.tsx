@@ -48,7 +48,7 @@ export function Header({
           role="heading"
           variant="heading"
           align="center"
-          numberOfLines={1}
+          numberOfLines={subtitle === undefined ? 2 : 1}
         >
           {title}
         </AppText>
