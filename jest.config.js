@@ -48,7 +48,8 @@ module.exports = {
   testTimeout: 60000,
   // All workers share one set of emulators, and much of their time is spent waiting for them.
   maxWorkers: 2,
-  workerIdleMemoryLimit: '1GB',
+  // A worker with a large heap can take longer to exit than Jest allows.
+  workerIdleMemoryLimit: '400MB',
   projects: [
     createNodeProject('unit', [
       '<rootDir>/(domain|functions|dev|scripts)/**/*.test.ts',
